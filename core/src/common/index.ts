@@ -1,0 +1,6 @@
+export * from './access';
+export * from './endpoint';
+export * from './fields';
+export * from './phone';
+export * from './problem';
+export * from './time';
