@@ -1,0 +1,6 @@
+export * from './api';
+export * from './calendar';
+export * from './calendar-api';
+export * from './day';
+export * from './events-api';
+export * from './problems';
