@@ -1,0 +1,4 @@
+export * from './api';
+export * from './checks';
+export * from './problems';
+export * from './route';
