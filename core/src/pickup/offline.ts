@@ -1,0 +1,33 @@
+import { MINUTE, after } from '../common';
+import { BARS, type Bar } from './collectors';
+import { type PickupState, isCollected, isInQueue } from './states';
+
+export const INCIDENT_REASONS = [...BARS, 'not_released', 'already_collected'] as const;
+export type IncidentReason = (typeof INCIDENT_REASONS)[number];
+
+/** How far a phone's corrected clock may be from the server's. */
+export const CLOCK_TOLERANCE = 2 * MINUTE;
+
+/** Offline, only a child last known to be released today goes home on the guard's word alone. */
+export const needsAdminOffline = (state: PickupState, listDay: string, today: string): boolean =>
+  listDay !== today || !isInQueue(state);
+
+export interface OfflineFacts {
+  /** When the child was given out. */
+  at: Date;
+  bar: Bar | null;
+  state: PickupState;
+  releasedAt: Date | null;
+}
+
+/** The server's second look at an offline handover: why it is an incident, or null if it holds. */
+export function incidentOf({ at, bar, state, releasedAt }: OfflineFacts): IncidentReason | null {
+  if (bar) {
+    return bar;
+  }
+  if (isCollected(state)) {
+    return 'already_collected';
+  }
+  const wasReleased = releasedAt !== null && releasedAt <= after(at, CLOCK_TOLERANCE);
+  return wasReleased && isInQueue(state) ? null : 'not_released';
+}
