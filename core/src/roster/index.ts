@@ -1,0 +1,5 @@
+export { nameKey } from './cells';
+export { classKey, compareClassNames, readClassName } from './class-names';
+export * from './problems';
+export * from './read-roster';
+export * from './reading';
