@@ -1,4 +1,5 @@
-import { VECTOR_LENGTH, toUnit, type Vector } from './vectors';
+import { FACE_VECTOR_LENGTH } from '../face';
+import { toUnit, type Vector } from './vectors';
 
 export interface Template {
   ownerId: string;
@@ -22,9 +23,9 @@ export class Gallery {
   constructor(templates: readonly Template[]) {
     const padded = Math.ceil(templates.length / LANES) * LANES;
     this.ownerIds = templates.map(template => template.ownerId);
-    this.rows = new Float32Array(padded * VECTOR_LENGTH);
+    this.rows = new Float32Array(padded * FACE_VECTOR_LENGTH);
     this.scores = new Float64Array(padded);
-    templates.forEach(({ vector }, row) => this.rows.set(vector, row * VECTOR_LENGTH));
+    templates.forEach(({ vector }, row) => this.rows.set(vector, row * FACE_VECTOR_LENGTH));
   }
 
   get size(): number {
@@ -32,7 +33,7 @@ export class Gallery {
   }
 
   vectorAt(row: number): Float32Array {
-    return this.rows.subarray(row * VECTOR_LENGTH, (row + 1) * VECTOR_LENGTH);
+    return this.rows.subarray(row * FACE_VECTOR_LENGTH, (row + 1) * FACE_VECTOR_LENGTH);
   }
 
   /** The people most like a face, best first, leaving out `exceptOwnerId`. */
@@ -56,7 +57,7 @@ export class Gallery {
 
 // Four rows share each read of the probe, and their sums do not wait on one another.
 function scoreRows(rows: Float32Array, probe: Float64Array, scores: Float64Array): void {
-  const width = VECTOR_LENGTH;
+  const width = FACE_VECTOR_LENGTH;
   for (let row = 0; row < scores.length; row += LANES) {
     let a = 0;
     let b = 0;

@@ -1,10 +1,11 @@
-import { VECTOR_LENGTH, dot, toUnit } from './vectors';
+import { FACE_VECTOR_LENGTH } from '../face';
+import { dot, toUnit } from './vectors';
 
 /** A repeatable direction for tests of the rules; different seeds are all but unrelated. */
 export function madeUpFace(seed: number): number[] {
   return Array.from(
     toUnit(
-      Array.from({ length: VECTOR_LENGTH }, (_, i) => {
+      Array.from({ length: FACE_VECTOR_LENGTH }, (_, i) => {
         const noise = Math.sin((seed + 1) * 12.9898 + (i + 1) * (78.233 + seed)) * 43758.5453;
         return noise - Math.floor(noise) - 0.5;
       }),

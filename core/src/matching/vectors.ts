@@ -1,10 +1,10 @@
-export const VECTOR_LENGTH = 128;
+import { FACE_VECTOR_LENGTH } from '../face';
 
 export type Vector = ArrayLike<number>;
 
 export function dot(a: Vector, b: Vector): number {
   let sum = 0;
-  for (let i = 0; i < VECTOR_LENGTH; i++) {
+  for (let i = 0; i < FACE_VECTOR_LENGTH; i++) {
     sum += (a[i] as number) * (b[i] as number);
   }
   return sum;
@@ -12,8 +12,8 @@ export function dot(a: Vector, b: Vector): number {
 
 export function toUnit(vector: Vector): Float64Array {
   const length = Math.sqrt(dot(vector, vector));
-  const unit = new Float64Array(VECTOR_LENGTH);
-  for (let i = 0; i < VECTOR_LENGTH; i++) {
+  const unit = new Float64Array(FACE_VECTOR_LENGTH);
+  for (let i = 0; i < FACE_VECTOR_LENGTH; i++) {
     unit[i] = (vector[i] as number) / length;
   }
   return unit;
@@ -24,7 +24,7 @@ export const cosine = (a: Vector, b: Vector): number => dot(toUnit(a), toUnit(b)
 /** A person's template: the mean direction of their photos, each counting equally. */
 export function templateOf(vectors: readonly Vector[]): Float32Array {
   const units = vectors.map(toUnit);
-  const sum = Array.from({ length: VECTOR_LENGTH }, (_, i) =>
+  const sum = Array.from({ length: FACE_VECTOR_LENGTH }, (_, i) =>
     units.reduce((total, unit) => total + (unit[i] as number), 0),
   );
   return Float32Array.from(toUnit(sum));

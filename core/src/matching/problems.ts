@@ -1,0 +1,7 @@
+import { defineProblems } from '../common';
+
+export const faceProblems = defineProblems({
+  consent_missing: [409, 'A guardian must consent before a face is enrolled.'],
+  photos_not_one_person: [400, 'The three photos do not show one person.'],
+  face_already_enrolled: [409, 'This face is already enrolled as another student.'],
+});
