@@ -37,18 +37,20 @@ export const hasPhoneDigits = (row: string[], columns: Column[]): boolean =>
 
 /** Whether a row is part of the page and not of the list: a total, a footer, column numbers. */
 export function isFurniture(row: string[], columns: Column[]): boolean {
-  if (hasPhoneDigits(row, columns)) {
-    return false;
-  }
   const filled = row.filter(cell => !isPlaceholder(cell));
-  const isColumnNumbers =
-    filled.length > 2 && filled.every(cell => /^[([-]?\p{Nd}{1,3}[)\].]?$/u.test(cell));
+  const isFooter = FOOTER.test(filled.find(hasLetter) ?? '');
+  if (hasPhoneDigits(row, columns)) {
+    return isFooter && (!hasLetter(nameIn(row, columns)) || FOOTER.test(nameIn(row, columns)));
+  }
+  const isColumnNumbers = [...nameIn(row, columns).split(' '), ...filled.slice(0, 3)].every(cell =>
+    /^[([-]?\p{Nd}{1,3}[)\].]?$/u.test(cell),
+  );
   const isAboutSomeone =
     nameIn(row, columns) !== '' ||
     /^\S*\p{Nd}\S*$/u.test(cellOf(row, columns, 'admissionNo')) ||
     (filled.length > 1 &&
       columns.some(({ field, index }) => field?.endsWith('Name') && hasLetter(row[index] ?? '')));
-  return isColumnNumbers || !isAboutSomeone || FOOTER.test(filled.find(hasLetter) ?? '');
+  return isColumnNumbers || !isAboutSomeone || isFooter;
 }
 
 /** The student of one row, or null if the row must be left out, which is then reported. */
