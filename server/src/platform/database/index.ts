@@ -25,18 +25,23 @@ export interface Database {
  * transaction waits for itself until it times out.
  */
 export async function openDatabase(target: DatabaseTarget): Promise<Database> {
+  const database = await connectDatabase(target);
+  try {
+    await migrate(database.db);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+  return database;
+}
+
+/** Opens the database as it is, for backing up and restoring. */
+export async function connectDatabase(target: DatabaseTarget): Promise<Database> {
   const engine = 'url' in target ? await openPostgres(target.url) : await openEmbedded(target);
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: statementPool(engine.pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   let closing: Promise<void> | undefined;
-  const close = () => (closing ??= engine.close());
-  try {
-    await migrate(db);
-  } catch (error) {
-    await close();
-    throw error;
-  }
-  return { db, bus: engine.bus, close };
+  return { db, bus: engine.bus, close: () => (closing ??= engine.close()) };
 }

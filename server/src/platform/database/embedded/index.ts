@@ -38,7 +38,9 @@ export async function openEmbedded(target: EmbeddedTarget): Promise<Engine> {
     connectionTimeoutMillis: 30_000,
   });
   const maintenance = setInterval(() => {
-    maintain(pool).catch((error: unknown) => console.error('Database maintenance failed', error));
+    maintain(pool).catch((error: unknown) => {
+      if (!pool.ending) console.error('Database maintenance failed', error);
+    });
   }, MAINTENANCE_MS).unref();
 
   return {
