@@ -2,21 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { after, MINUTE } from '../common';
 import { REPEAT_WINDOW, countsAsPresent, deriveDay, questionFor } from './day';
+import { at, event, exception, handover, rollCall, terms } from './testing';
 
-const at = time => new Date(`2027-01-07T${time}+05:30`);
-const terms = { open: true, lateAt: at('08:15'), absentAt: at('09:00') };
-const event = (type, time, more = {}) => ({
-  clientId: `${type} ${time}`,
-  type,
-  source: 'face',
-  at: at(time),
-  confirmed: false,
-  undoes: null,
-  ...more,
-});
-const exception = (type, time) => event(type, time, { source: 'exception' });
-const rollCall = (type, time) => event(type, time, { source: 'roll_call' });
-const handover = time => event('exit', time, { source: 'handover' });
 const dayOf = (...events) => deriveDay(events, terms, at('18:00'));
 
 const scans = fc
