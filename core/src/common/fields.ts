@@ -76,14 +76,14 @@ export const photoUpload = z
   .min(1, 'required')
   .max(Math.ceil(MAX_PHOTO_BYTES / 3) * 4, 'too_long');
 
-/** A path on the server that serves a photo for a limited time, or null without a photo. */
+/** The path that serves a photo to those who may see it, or null without a photo. */
 export const photoUrl = z.string().nullable();
 
 export const done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
 
 export const pageQuery = {
-  cursor: text(200).optional(),
+  cursor: text(1000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(200).default(50),
 };
 

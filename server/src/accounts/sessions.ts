@@ -1,0 +1,128 @@
+import type { Tokens } from '@school-safety/core/accounts';
+import { DAY, HOUR, MINUTE, after, commonProblems } from '@school-safety/core/common';
+import { SignJWT, jwtVerify } from 'jose';
+import { readerOf, type Context, type Reader } from '../platform/context';
+import type { Sweep } from '../platform/feature';
+import type { Caller } from '../platform/http/route';
+import { transact } from '../platform/work';
+
+const ACCESS_LIFE = 15 * MINUTE;
+// Longer than a summer holiday.
+const IDLE_LIFE = 90 * DAY;
+const LONGEST_LIFE = 365 * DAY;
+
+/** Each refresh moves a session on by one generation, and both tokens name theirs. */
+interface Claims {
+  sid: string;
+  gen: number;
+}
+type Use = 'access' | 'refresh';
+
+async function issueTokens({ keys, now }: Reader, claims: Claims): Promise<Tokens> {
+  const sign = (use: Use, life: number) =>
+    new SignJWT({ ...claims })
+      .setProtectedHeader({ alg: 'HS256' })
+      .setAudience(use)
+      .setExpirationTime(after(now, life))
+      .sign(keys.tokenSecret);
+  return {
+    accessToken: await sign('access', ACCESS_LIFE),
+    refreshToken: await sign('refresh', IDLE_LIFE),
+  };
+}
+
+async function readToken({ keys, now }: Reader, token: string, use: Use): Promise<Claims> {
+  try {
+    const options = { algorithms: ['HS256'], audience: use, currentDate: now };
+    return (await jwtVerify<Claims>(token, keys.tokenSecret, options)).payload;
+  } catch {
+    throw commonProblems.unauthenticated();
+  }
+}
+
+export async function startSession(reader: Reader, userId: string): Promise<Tokens> {
+  const { db, now } = reader;
+  const session = await db
+    .insertInto('sessions')
+    .values({ userId, createdAt: now, expiresAt: after(now, IDLE_LIFE) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return issueTokens(reader, { sid: session.id, gen: 0 });
+}
+
+/**
+ * An old refresh token ends its session, since two parties must hold it. The exception is the one
+ * before the newest while the newest pair is unused: that is a reply lost on a bad network.
+ */
+export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
+  const { sid, gen } = await readToken(readerOf(ctx), refreshToken, 'refresh');
+  const isRenewed = await transact(ctx, async ({ db, now }) => {
+    const session = await db
+      .updateTable('sessions')
+      .set({ generation: gen + 1, usedGeneration: gen, expiresAt: after(now, IDLE_LIFE) })
+      .where('id', '=', sid)
+      .where('usedGeneration', '<=', gen)
+      .where('createdAt', '>', after(now, -LONGEST_LIFE))
+      .returning('userId')
+      .executeTakeFirst();
+    if (session) {
+      await db
+        .updateTable('users')
+        .set({ lastSeenAt: now })
+        .where('id', '=', session.userId)
+        .execute();
+    } else {
+      await db.deleteFrom('sessions').where('id', '=', sid).execute();
+    }
+    return session !== undefined;
+  });
+  if (!isRenewed) {
+    ctx.log.warn({ sessionId: sid }, 'stale refresh token ended its session');
+    throw commonProblems.unauthenticated();
+  }
+  return issueTokens(readerOf(ctx), { sid, gen: gen + 1 });
+}
+
+export async function authenticate(ctx: Context, accessToken: string): Promise<Caller> {
+  const { sid, gen } = await readToken(readerOf(ctx), accessToken, 'access');
+  const row = await ctx.db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('staff', 'staff.userId', 'users.id')
+    .leftJoin('schools', 'schools.id', 'staff.schoolId')
+    .select(['sessions.usedGeneration', 'sessions.userId', 'users.phone', 'users.name'])
+    .select(['users.language', 'staff.schoolId', 'staff.role', 'schools.timeZone'])
+    .where('sessions.id', '=', sid)
+    .executeTakeFirst();
+  if (!row?.phone) {
+    throw commonProblems.unauthenticated();
+  }
+  if (row.usedGeneration < gen) {
+    await ctx.db
+      .updateTable('sessions')
+      .set({ usedGeneration: gen })
+      .where('id', '=', sid)
+      .where('usedGeneration', '<', gen)
+      .execute();
+  }
+  const { userId, phone, name, language, schoolId, role, timeZone } = row;
+  const staff = schoolId && role && timeZone ? { schoolId, role, timeZone } : null;
+  return { userId, sessionId: sid, phone, name, language, staff };
+}
+
+export async function endSessions(ctx: Context, caller: Caller, everywhere: boolean) {
+  await ctx.db
+    .deleteFrom('sessions')
+    .where('userId', '=', caller.userId)
+    .$if(!everywhere, query => query.where('id', '=', caller.sessionId))
+    .execute();
+}
+
+export const sessionExpiry: Sweep = {
+  name: 'expire sessions and sign-in codes',
+  everyMs: HOUR,
+  async run({ db, clock }) {
+    await db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+    await db.deleteFrom('signInCodes').where('expiresAt', '<=', clock.now()).execute();
+  },
+};

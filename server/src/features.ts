@@ -1,0 +1,18 @@
+import { accountsFeature } from './accounts/routes';
+import { guardiansFeature } from './guardians/routes';
+import { noticesFeature } from './notices/routes';
+import { photosFeature } from './photos/routes';
+import type { Feature } from './platform/feature';
+import { platformFeature } from './platform/routes';
+import { schoolsFeature } from './schools/routes';
+import { studentsFeature } from './students/routes';
+
+export const features: Feature[] = [
+  platformFeature,
+  accountsFeature,
+  schoolsFeature,
+  studentsFeature,
+  guardiansFeature,
+  photosFeature,
+  noticesFeature,
+];

@@ -1,0 +1,94 @@
+import { SECOND, type QueryOf } from '@school-safety/core/common';
+import type { Notice, noticesApi } from '@school-safety/core/notices';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../platform/context';
+import type { Db } from '../platform/database';
+import { readCursor, toPage } from '../platform/paging';
+import { inboxTopic } from '../platform/push/inbox-gateway';
+import { anyOf } from '../platform/sql';
+
+const NOTICES_PER_POLL = 100;
+
+const noticesOf = (db: Db, userId: string) =>
+  db
+    .selectFrom('notices')
+    .select(['id', 'position', 'title', 'body', 'data', 'createdAt'])
+    .where('userId', '=', userId);
+
+const toNotice = ({
+  id,
+  title,
+  body,
+  data,
+  createdAt,
+}: Omit<Notice, 'at'> & { createdAt: Date }) => ({
+  id,
+  title,
+  body,
+  data,
+  at: createdAt.toISOString(),
+});
+
+export async function pollInbox(
+  ctx: Context,
+  userId: string,
+  waitSeconds: number,
+): Promise<Notice[]> {
+  const readWaiting = async () => {
+    const query = noticesOf(ctx.db, userId).where('fetchedAt', 'is', null);
+    return (await query.orderBy('position').limit(NOTICES_PER_POLL).execute()).map(toNotice);
+  };
+  if (waitSeconds === 0 || ctx.closing.aborted) {
+    return readWaiting();
+  }
+  let settle: (hasNews: boolean) => void;
+  const woken = new Promise<boolean>(resolve => (settle = resolve));
+  const giveUp = () => settle(false);
+  // Listening starts before the first read, so that a notice between the two is not missed.
+  const stops = [
+    ctx.bus.subscribe(inboxTopic(userId), () => settle(true)),
+    ctx.closing.onAbort(giveUp),
+  ];
+  const timer = setTimeout(giveUp, waitSeconds * SECOND);
+  try {
+    const waiting = await readWaiting();
+    return waiting.length === 0 && (await woken) ? await readWaiting() : waiting;
+  } finally {
+    clearTimeout(timer);
+    stops.forEach(stop => stop());
+  }
+}
+
+export async function acknowledge({ db, clock }: Context, userId: string, ids: string[]) {
+  await db
+    .updateTable('notices')
+    .set({ fetchedAt: clock.now(), sms: null, smsDueAt: null })
+    .where('userId', '=', userId)
+    .where('id', '=', anyOf(ids))
+    .where('fetchedAt', 'is', null)
+    .execute();
+}
+
+export async function listHistory(
+  db: Db,
+  userId: string,
+  { cursor, limit }: QueryOf<typeof noticesApi.history>,
+) {
+  const before = readCursor(cursor, z.int()) ?? Number.MAX_SAFE_INTEGER;
+  const rows = await noticesOf(db, userId)
+    .where('position', '<', before)
+    .orderBy('position', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, row => row.position, toNotice);
+}
+
+/** Takes back all that a person was told of a child, with any text still waiting. */
+export async function withdrawNotices(db: Db, userId: string, studentId: string): Promise<void> {
+  await db
+    .deleteFrom('notices')
+    .where('userId', '=', userId)
+    .where(sql`data ->> 'studentId'`, '=', studentId)
+    .execute();
+}

@@ -1,0 +1,12 @@
+import type { Migration } from 'kysely';
+import { accounts } from './001-accounts';
+import { schools } from './002-schools';
+import { students } from './003-students';
+import { delivery } from './004-delivery';
+
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accounts,
+  '002-schools': schools,
+  '003-students': students,
+  '004-delivery': delivery,
+};

@@ -1,0 +1,16 @@
+import type { AccountTables } from '../../accounts/tables';
+import type { AuditTables } from '../../audit/tables';
+import type { GuardianTables } from '../../guardians/tables';
+import type { PhotoTables } from '../../photos/tables';
+import type { SchoolTables } from '../../schools/tables';
+import type { StudentTables } from '../../students/tables';
+import type { PlatformTables } from '../tables';
+
+// prettier-ignore
+export type Tables = PlatformTables
+  & AccountTables
+  & AuditTables
+  & GuardianTables
+  & PhotoTables
+  & SchoolTables
+  & StudentTables;

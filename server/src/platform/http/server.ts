@@ -1,0 +1,88 @@
+import type { ServerOptions } from 'node:https';
+import helmet from '@fastify/helmet';
+import serveStatic from '@fastify/static';
+import swagger from '@fastify/swagger';
+import { SECOND, commonProblems } from '@school-safety/core/common';
+import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import type { Clock } from '../clock';
+import { sendProblem } from './problems';
+
+export interface HttpOptions {
+  /** The folder of the built preview, served from the root. */
+  previewDir?: string;
+  logLevel?: string;
+  logStream?: { write(line: string): void };
+  tls?: ServerOptions;
+  trustProxy?: FastifyServerOptions['trustProxy'];
+}
+
+// A database error's other fields quote the values of the row, which may be personal.
+const describeError = (error: Error & { code?: string }) => ({
+  type: error.name,
+  code: error.code,
+  message: error.message,
+  stack: error.stack ?? '',
+});
+
+export async function createHttpServer(
+  clock: Clock,
+  options: HttpOptions,
+): Promise<FastifyInstance> {
+  const http = Fastify({
+    https: options.tls ?? null,
+    trustProxy: options.trustProxy ?? false,
+    logger: {
+      level: options.logLevel ?? 'warn',
+      stream: options.logStream ?? process.stderr,
+      serializers: { err: describeError },
+    },
+    // Addresses can hold a search for a child's name or a position.
+    logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: 60 * SECOND,
+    frameworkErrors: sendProblem,
+  }) as unknown as FastifyInstance;
+
+  http.setValidatorCompiler(validatorCompiler);
+  http.setSerializerCompiler(serializerCompiler);
+  http.setErrorHandler(sendProblem);
+  http.setNotFoundHandler(() => {
+    throw commonProblems.not_found();
+  });
+  http.decorateRequest('caller', null);
+  http.addHook('onSend', (_request, reply, _payload, next) => {
+    reply.header('x-server-time', clock.now().getTime());
+    next();
+  });
+
+  await http.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        workerSrc: ["'self'", 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  await http.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'School Safety API', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  http.get('/openapi.json', { schema: { hide: true } }, async () => http.swagger());
+  if (options.previewDir) {
+    await http.register(serveStatic, { root: options.previewDir });
+  }
+  return http;
+}

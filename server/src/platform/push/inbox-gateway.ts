@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE, after } from '@school-safety/core/common';
+import type { NoticeData } from '@school-safety/core/notices';
+import { sql } from 'kysely';
+import { queueTexts, type Text } from '../sms/outbox';
+import type { Work } from '../work';
+import type { Delivery, PushGateway } from './gateway';
+
+const SMS_AFTER_UNFETCHED_FOR = MINUTE;
+
+export const inboxTopic = (userId: string): string => `inbox:${userId}`;
+
+interface Outgoing extends Delivery {
+  userId: string;
+  title: string;
+  body: string;
+  data: NoticeData;
+}
+
+/** Writes notices to the inbox table, in the transaction of the event that they report. */
+export class InboxGateway implements PushGateway {
+  private outgoing: Outgoing[] = [];
+
+  constructor(private readonly work: Omit<Work, 'push'>) {}
+
+  async register(deviceToken: string, sessionId: string): Promise<void> {
+    await this.work.db
+      .updateTable('sessions')
+      .set({ deviceToken })
+      .where('id', '=', sessionId)
+      .execute();
+  }
+
+  send(userId: string, title: string, body: string, data: NoticeData, delivery: Delivery = {}) {
+    this.outgoing.push({ userId, title, body, data, ...delivery });
+  }
+
+  async flush(): Promise<void> {
+    const notices = this.outgoing.splice(0);
+    if (notices.length === 0) {
+      return;
+    }
+    const { db, now } = this.work;
+    const textedOriginals = await this.supersedeOriginals(notices);
+    const texts: Text[] = [];
+    const rows = notices.map(({ userId, title, body, data, schoolId, subject, corrects, sms }) => {
+      const followsText = textedOriginals.has(`${userId} ${corrects}`);
+      const texted = sms !== undefined && (sms.atOnce || followsText);
+      if (texted) {
+        texts.push(followsText ? { ...sms, lane: 'safety' } : sms);
+      }
+      const later = sms &&
+        !texted && {
+          sms: {
+            lane: sms.lane,
+            templateId: sms.templateId,
+            variables: sms.variables,
+            text: sms.text,
+          },
+          smsDueAt: after(now, SMS_AFTER_UNFETCHED_FOR),
+        };
+      return { id: randomUUID(), userId, schoolId, subject, title, body, data, texted, ...later };
+    });
+    // One parameter for any number of rows keeps this a single prepared statement.
+    await sql`
+      insert into notices
+        (id, user_id, school_id, subject, title, body, data, texted, sms, sms_due_at, created_at)
+      select *, ${now}::timestamptz from json_to_recordset(${JSON.stringify(rows)}::text::json) as notice (
+        id uuid, "userId" uuid, "schoolId" uuid, subject text, title text, body text, data jsonb,
+        texted boolean, sms jsonb, "smsDueAt" timestamptz
+      )`.execute(db);
+    await queueTexts(this.work, texts);
+    const readers = new Set(notices.map(notice => notice.userId));
+    this.work.afterCommit(({ bus }) => readers.forEach(userId => bus.publish(inboxTopic(userId))));
+  }
+
+  /** Stops the waiting texts of corrected notices, and names those that had already gone by SMS. */
+  private async supersedeOriginals(notices: Outgoing[]): Promise<Set<string>> {
+    const corrections = notices.filter(notice => notice.corrects !== undefined);
+    if (corrections.length === 0) {
+      return new Set();
+    }
+    const userIds = corrections.map(notice => notice.userId);
+    const subjects = corrections.map(notice => notice.corrects);
+    const originals = await this.work.db
+      .updateTable('notices')
+      .set({ sms: null, smsDueAt: null })
+      .where(
+        sql<boolean>`(user_id, subject) in (select * from unnest(${userIds}::uuid[], ${subjects}::text[]))`,
+      )
+      .returning(['userId', 'subject', 'texted'])
+      .execute();
+    return new Set(originals.filter(row => row.texted).map(row => `${row.userId} ${row.subject}`));
+  }
+}

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { DAY, HOUR, MINUTE, SECOND, after } from '@school-safety/core/common';
+import { sql, type Selectable } from 'kysely';
+import { readerOf, type Context } from '../context';
+import type { Tables } from '../database/tables';
+import type { Sweep } from '../feature';
+import { countUses } from '../rate-limit';
+import { anyOf, chunksOf } from '../sql';
+import type { Work } from '../work';
+import { SmsRefused, type SmsContent, type SmsLane } from './sender';
+
+export interface Text extends SmsContent {
+  phone: string;
+  lane: SmsLane;
+  schoolId?: string | null;
+}
+
+type Queued = Selectable<Tables['smsOutbox']>;
+
+const WORTH_SENDING_FOR: Record<SmsLane, number> = {
+  signIn: 5 * MINUTE,
+  pickupCode: 2 * HOUR,
+  safety: 12 * HOUR,
+  routine: 6 * HOUR,
+};
+const DAILY_LIMIT_PER_NUMBER = { signIn: 30, pickupCode: 60, safety: 500 };
+const SENT_AT_ONCE = 50;
+// Longer than a sender may take, so that no other process picks up a text in flight.
+const LEASE = MINUTE;
+
+export async function queueTexts(work: Omit<Work, 'push'>, texts: Text[]): Promise<void> {
+  const rows = texts.map(({ phone, lane, schoolId, templateId, variables, text }) => {
+    const id = randomUUID();
+    const sealedMessage = work.keys.seal(JSON.stringify({ templateId, variables, text }), id);
+    const expiresAt = after(work.now, WORTH_SENDING_FOR[lane]);
+    return { id, phone, lane, schoolId, sealedMessage, dueAt: work.now, expiresAt };
+  });
+  for (const chunk of chunksOf(rows)) {
+    await work.db.insertInto('smsOutbox').values(chunk).execute();
+    work.afterCommit(startSending);
+  }
+}
+
+// Routine texts have a loop of their own, so that a slow gateway never holds a code behind them.
+function startSending(ctx: Context): void {
+  ctx.background.run('send urgent texts', () => sendDue(ctx, false));
+  ctx.background.run('send routine texts', () => sendDue(ctx, true));
+}
+
+export const smsRetries: Sweep = {
+  name: 'retry texts',
+  everyMs: 5 * SECOND,
+  run: async ctx => startSending(ctx),
+};
+
+async function sendDue(ctx: Context, routine: boolean): Promise<void> {
+  while (!ctx.closing.aborted) {
+    const claimed = await claim(ctx, routine);
+    if (claimed.length === 0) {
+      return;
+    }
+    const settled = await Promise.all(claimed.map(text => trySending(ctx, text)));
+    const ids = claimed.filter((_, index) => settled[index]).map(text => text.id);
+    await ctx.db.deleteFrom('smsOutbox').where('id', '=', anyOf(ids)).execute();
+  }
+}
+
+function claim({ db, clock }: Context, routine: boolean): Promise<Queued[]> {
+  const now = clock.now();
+  return db
+    .with(
+      cte => cte('due').materialized(),
+      query =>
+        query
+          .selectFrom('smsOutbox')
+          .select('id')
+          .where(sql`(lane = 'routine')`, '=', routine)
+          .where('dueAt', '<=', now)
+          .orderBy('dueAt')
+          .limit(SENT_AT_ONCE)
+          .forUpdate()
+          .skipLocked(),
+    )
+    .updateTable('smsOutbox')
+    .from('due')
+    .whereRef('due.id', '=', 'smsOutbox.id')
+    .set({ dueAt: after(now, LEASE), attempts: sql`attempts + 1` })
+    .returningAll('smsOutbox')
+    .execute();
+}
+
+async function isWithinLimit(ctx: Context, { lane, phone, schoolId }: Queued): Promise<boolean> {
+  const [count, subject] =
+    lane === 'routine'
+      ? [ctx.routineSmsDailyCap, schoolId ?? phone]
+      : [DAILY_LIMIT_PER_NUMBER[lane], phone];
+  const used = await countUses(
+    readerOf(ctx),
+    { name: `sms ${lane}`, count, windowMs: DAY },
+    subject,
+  );
+  return used.count <= count;
+}
+
+/** Resolves to whether the text is finished with, sent or not. */
+async function trySending(ctx: Context, queued: Queued): Promise<boolean> {
+  const { id, phone, lane, attempts } = queued;
+  const drop = (reason: string) => {
+    ctx.log.warn({ id, lane, reason }, 'text dropped');
+    return true;
+  };
+  if (queued.expiresAt <= ctx.clock.now()) {
+    return drop('expired');
+  }
+  if (attempts === 1 && !(await isWithinLimit(ctx, queued))) {
+    return drop('daily limit');
+  }
+  try {
+    const content: SmsContent = JSON.parse(ctx.keys.open(queued.sealedMessage, id).toString());
+    await ctx.smsSender.send({ id, phone, ...content });
+    return true;
+  } catch (error) {
+    if (error instanceof SmsRefused) {
+      return drop('refused');
+    }
+    ctx.log.warn({ id, lane, attempts }, 'text will be retried');
+    const dueAt = after(ctx.clock.now(), Math.min(2 ** attempts * SECOND, 5 * MINUTE));
+    await ctx.db.updateTable('smsOutbox').set({ dueAt }).where('id', '=', id).execute();
+    return false;
+  }
+}

@@ -1,0 +1,26 @@
+import type { Problem } from '@school-safety/core/common';
+import { commonProblems } from '@school-safety/core/common';
+import { sql, type RawBuilder } from 'kysely';
+
+/** For `.where(column, '=', anyOf(ids))`: one parameter however long, or empty, the list is. */
+export const anyOf = <Value extends string>(values: readonly Value[]): RawBuilder<Value> =>
+  sql`any(${values})`;
+
+/** Splits rows so that one insert stays under PostgreSQL's limit on parameters. */
+export const chunksOf = <Row>(rows: readonly Row[], size = 1000): Row[][] =>
+  Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
+    rows.slice(index * size, (index + 1) * size),
+  );
+
+/** A LIKE pattern in which the user's text stays text. */
+export const containing = (typed: string): string => `%${typed.replace(/[\\%_]/g, '\\$&')}%`;
+
+/** For `.executeTakeFirstOrThrow(notFound)`. */
+export const notFound = (): Problem => commonProblems.not_found();
+
+/** For `.catch(...)`: turns the violation of a named constraint into the user's error. */
+export const onViolation =
+  (problems: Record<string, () => Problem>) =>
+  (error: { constraint?: string }): never => {
+    throw problems[error.constraint ?? '']?.() ?? error;
+  };
