@@ -1,0 +1,7 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name } from './app.json';
+
+AppRegistry.registerComponent(name, () => App);

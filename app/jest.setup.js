@@ -1,0 +1,27 @@
+/* global jest */
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-config', () => ({ SERVER_URL: 'https://school.test' }));
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock('react-native-mmkv', () => ({
+  createMMKV: require('react-native-mmkv/lib/createMMKV/createMockMMKV').createMockMMKV,
+}));
+jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
+jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keychain', () => {
+  const vault = new Map();
+  return {
+    ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+    STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
+    getGenericPassword: jest.fn(async ({ service }) => vault.get(service) ?? false),
+    setGenericPassword: jest.fn(async (username, password, { service }) =>
+      vault.set(service, { username, password }),
+    ),
+    resetGenericPassword: jest.fn(async ({ service }) => vault.delete(service)),
+  };
+});

@@ -1,0 +1,43 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { LayoutGrid } from 'lucide-react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMe } from '../../hooks';
+import { translate } from '../../i18n';
+import { shortcutsFor } from '../../navigation/registry';
+import { tabsFor } from '../../navigation/tabs';
+import { spacing } from '../../themes';
+import { Card, IconDisc, Row, SectionHeading, Text } from '..';
+
+const MORE = { route: 'More', label: 'tabs.More', icon: LayoutGrid } as const;
+
+export function ShortcutGrid() {
+  const { t } = useTranslation('account');
+  const navigation = useNavigation();
+  const user = useMe();
+  const tabs: string[] = tabsFor(user);
+  const onHome = shortcutsFor(user).filter(({ onHomeFor }) => onHomeFor?.some(role => user.roles.includes(role)));
+  const tiles = [...onHome, MORE].filter(({ route }) => !tabs.includes(route));
+  if (tiles.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeading title={t('home.shortcuts')} />
+      <Row wrap>
+        {tiles.map(({ route, label, icon }) => (
+          <Card key={label} onPress={() => navigation.dispatch(CommonActions.navigate(route))} style={styles.tile}>
+            <IconDisc icon={icon} />
+            <Text variant="caption" centered>
+              {translate(label)}
+            </Text>
+          </Card>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '30%', flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+});

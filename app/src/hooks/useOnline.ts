@@ -1,0 +1,4 @@
+import { online } from '../services/network/connection';
+import { useObservable } from '../utils/observable';
+
+export const useOnline = (): boolean => useObservable(online);

@@ -1,0 +1,12 @@
+import type { Area } from '../area';
+
+export type AttendanceRoutes = {
+  AttendanceLog: { day?: string; classId?: string; studentId?: string } | undefined;
+  ChildView: { studentId: string };
+  Calendar: undefined;
+  RollCall: { classId?: string } | undefined;
+};
+
+export const attendanceArea: Area = {
+  screens: {},
+};

@@ -1,0 +1,10 @@
+import type { Area } from '../area';
+
+export type GateRoutes = {
+  Scanner: undefined;
+  Enrolment: { studentId?: string; classId?: string } | undefined;
+};
+
+export const gateArea: Area = {
+  screens: {},
+};

@@ -1,0 +1,48 @@
+import { isFulfilled, type Middleware } from '@reduxjs/toolkit';
+import { DAY } from '@school-safety/core/common';
+import { api } from '../services/api/base-api';
+import { forgetPhotos } from '../services/photos/photo-cache';
+import { deviceStorage } from '../services/storage/device-storage';
+import { signedOut } from './persistence';
+
+type ApiState = ReturnType<typeof api.reducer>;
+interface AnswerMeta {
+  arg?: { queryCacheKey?: string };
+  baseQueryMeta?: { keepOffline?: boolean };
+}
+
+const PREFIX = 'answer:';
+const KEPT_FOR = 14 * DAY;
+
+const keptKeys = () => deviceStorage.getAllKeys().filter(key => key.startsWith(PREFIX));
+
+/** Writes the answers of `keepOffline` queries to the phone, and wipes every answer at sign-out. */
+export const keepAnswers: Middleware<object, { api: ApiState }> = store => next => action => {
+  const result = next(action);
+  if (signedOut.match(action)) {
+    keptKeys().forEach(key => deviceStorage.remove(key));
+    forgetPhotos();
+    store.dispatch(api.util.resetApiState());
+  } else if (isFulfilled(action)) {
+    const { arg, baseQueryMeta } = action.meta as AnswerMeta;
+    const entry = store.getState().api.queries[arg?.queryCacheKey ?? ''];
+    if (baseQueryMeta?.keepOffline && entry?.status === 'fulfilled') {
+      deviceStorage.set(PREFIX + arg?.queryCacheKey, JSON.stringify(entry));
+    }
+  }
+  return result;
+};
+
+/** The query cache to start with. */
+export function restoreAnswers(): ApiState {
+  const queries: ApiState['queries'] = {};
+  for (const key of keptKeys()) {
+    const entry = JSON.parse(deviceStorage.getString(key) ?? '{}');
+    if (Date.now() - entry.fulfilledTimeStamp < KEPT_FOR) {
+      queries[key.slice(PREFIX.length)] = entry;
+    } else {
+      deviceStorage.remove(key);
+    }
+  }
+  return { ...api.reducer(undefined, { type: 'restore' }), queries };
+}

@@ -1,0 +1,2 @@
+export { preferences } from './preferences-slice';
+export { session } from './session-slice';

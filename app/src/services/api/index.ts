@@ -1,0 +1,4 @@
+export * from './base-api';
+export * from './describe-error';
+export * from './failure';
+export { callApi } from './http-client';

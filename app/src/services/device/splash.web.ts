@@ -1,0 +1,2 @@
+/** The preview's page is its own splash: black until the app draws. */
+export const hideSplash = (): void => {};
