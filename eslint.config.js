@@ -19,10 +19,13 @@ const workspace = name => [
 
 export default [
   { ignores: ['**/dist/', 'app/android/', 'app/ios/', 'data/', '**/test-results/'] },
-  ...reactNative.map(config => ({
-    ...config,
-    files: (config.files ?? ['**/*.{js,ts,tsx}']).map(pattern => `app/${pattern}`),
-  })),
+  // Its rules for Flow are left out: there is no Flow here, and they fail under ESLint 9.
+  ...reactNative
+    .filter(config => !config.plugins?.['ft-flow'])
+    .map(config => ({
+      ...config,
+      files: (config.files ?? ['**/*.{js,ts,tsx}']).map(pattern => `app/${pattern}`),
+    })),
   ...typescript.configs.strict.map(config => ({
     ...config,
     files: ['**/*.{js,mjs,ts,tsx}'],

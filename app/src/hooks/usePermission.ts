@@ -1,12 +1,17 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { PermissionName, PermissionState } from '../services/permissions/permission-types';
-import { checkPermission, openPermissionSettings, requestPermission } from '../services/permissions/permissions';
+import {
+  checkPermission,
+  openPermissionSettings,
+  requestPermission,
+} from '../services/permissions/permissions';
 import { observable, useObservable } from '../utils/observable';
 
 // Shared, so that allowing it in Settings also clears the warning on Home.
 const states = observable<Partial<Record<PermissionName, PermissionState>>>({});
-const note = (name: PermissionName, state: PermissionState) => states.set({ ...states.get(), [name]: state });
+const note = (name: PermissionName, state: PermissionState) =>
+  states.set({ ...states.get(), [name]: state });
 
 export function usePermission(name: PermissionName) {
   useEffect(() => {

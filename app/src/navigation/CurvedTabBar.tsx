@@ -38,9 +38,21 @@ export function CurvedTabBar({ state, navigation, insets }: BottomTabBarProps) {
     const tone = selected ? 'good' : 'neutral';
     const Icon = TAB_ICONS[name as TabName];
     return (
-      <Touchable key={key} role="tab" aria-selected={selected} onPress={() => navigation.navigate(name)} style={styles.tab}>
+      <Touchable
+        key={key}
+        role="tab"
+        aria-selected={selected}
+        onPress={() => navigation.navigate(name)}
+        style={styles.tab}
+      >
         <Icon size={sizes.icon} color={tones[tone].text} strokeWidth={selected ? 2.5 : 1.75} />
-        <Text variant="badge" tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+        <Text
+          variant="badge"
+          tone={tone}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
           {t(`tabs.${name as TabName}`)}
         </Text>
       </Touchable>
@@ -58,7 +70,10 @@ export function CurvedTabBar({ state, navigation, insets }: BottomTabBarProps) {
           <View style={styles.side}>{tabs.slice(2)}</View>
         </View>
       </View>
-      <Touchable onPress={() => navigation.navigate('Sos')} style={[styles.sos, { backgroundColor: tones.danger.solid }]}>
+      <Touchable
+        onPress={() => navigation.navigate('Sos')}
+        style={[styles.sos, { backgroundColor: tones.danger.solid }]}
+      >
         <Text allowFontScaling={false} style={[styles.sosLabel, { color: tones.danger.onSolid }]}>
           {t('sos')}
         </Text>
@@ -72,7 +87,13 @@ const styles = StyleSheet.create({
   frame: { marginTop: -sizes.tabBarRise, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   bar: { alignItems: 'center' },
   shape: { position: 'absolute', top: 0, left: 0 },
-  tabs: { flexDirection: 'row', gap: 2 * NOTCH, width: '100%', maxWidth: sizes.content, height: BAR },
+  tabs: {
+    flexDirection: 'row',
+    gap: 2 * NOTCH,
+    width: '100%',
+    maxWidth: sizes.content,
+    height: BAR,
+  },
   side: { flex: 1, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingTop: 4 },
   sos: {

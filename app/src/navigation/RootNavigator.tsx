@@ -15,7 +15,11 @@ export function RootNavigator() {
   const userId = useAppSelector(state => state.session.user?.id);
   const { mode, colors } = useTheme();
   const theme = useMemo(
-    () => ({ ...DarkTheme, dark: mode === 'dark', colors: { ...DarkTheme.colors, background: colors.page } }),
+    () => ({
+      ...DarkTheme,
+      dark: mode === 'dark',
+      colors: { ...DarkTheme.colors, background: colors.page },
+    }),
     [mode, colors],
   );
   useAppliedLanguage();
@@ -23,7 +27,13 @@ export function RootNavigator() {
 
   return (
     <>
-      <NavigationContainer key={userId} ref={navigationRef} theme={theme} documentTitle={{ enabled: false }} onReady={hideSplash}>
+      <NavigationContainer
+        key={userId}
+        ref={navigationRef}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        onReady={hideSplash}
+      >
         {userId ? <SignedInNavigator /> : <SignedOutNavigator />}
       </NavigationContainer>
       <ToastHost />

@@ -12,7 +12,9 @@ export interface ForRoles {
 export const SHORTCUT_GROUPS = ['day', 'office', 'safety', 'account'] as const;
 
 /** A route that opens without params. */
-export type PlainRoute = { [Name in RouteName]: undefined extends Routes[Name] ? Name : never }[RouteName];
+export type PlainRoute = {
+  [Name in RouteName]: undefined extends Routes[Name] ? Name : never;
+}[RouteName];
 
 /** A row of More, and for some roles a tile on Home. */
 export interface Shortcut extends ForRoles {

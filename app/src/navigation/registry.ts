@@ -10,7 +10,16 @@ import { safetyArea } from './areas/safety';
 import { setupArea } from './areas/setup';
 
 // Read on demand, because Home is both a screen of an area and a reader of them all.
-const areas = (): Area[] => [gateArea, pickupArea, attendanceArea, peopleArea, officeArea, setupArea, safetyArea, accountArea];
+const areas = (): Area[] => [
+  gateArea,
+  pickupArea,
+  attendanceArea,
+  peopleArea,
+  officeArea,
+  setupArea,
+  safetyArea,
+  accountArea,
+];
 
 const isFor =
   (user: Me) =>
@@ -21,7 +30,9 @@ export const allScreens = (): Area['screens'] =>
   Object.assign({}, ...areas().map(area => area.screens));
 
 export const shortcutsFor = (user: Me) =>
-  areas().flatMap(area => area.shortcuts ?? []).filter(isFor(user));
+  areas()
+    .flatMap(area => area.shortcuts ?? [])
+    .filter(isFor(user));
 
 export const homeSectionsFor = (user: Me) =>
   areas()

@@ -1,6 +1,20 @@
 import type { Me } from '@school-safety/core/accounts';
 import type { Role } from '@school-safety/core/common';
-import { Bell, ChartColumn, ClipboardCheck, DoorOpen, HeartHandshake, House, LayoutGrid, Map, MessageCircle, Route, ScanFace, ShieldCheck, Users } from 'lucide-react-native';
+import {
+  Bell,
+  ChartColumn,
+  ClipboardCheck,
+  DoorOpen,
+  HeartHandshake,
+  House,
+  LayoutGrid,
+  Map,
+  MessageCircle,
+  Route,
+  ScanFace,
+  ShieldCheck,
+  Users,
+} from 'lucide-react-native';
 
 export const TAB_ICONS = {
   Home: House,

@@ -10,7 +10,11 @@ interface Preferences {
   permissionsExplained: boolean;
 }
 
-const initialState: Preferences = { themeMode: 'dark', language: null, permissionsExplained: false };
+const initialState: Preferences = {
+  themeMode: 'dark',
+  language: null,
+  permissionsExplained: false,
+};
 
 const slice = createSlice({
   name: 'preferences',

@@ -8,7 +8,14 @@ import type { PickupRoutes } from '../navigation/areas/pickup';
 import type { SafetyRoutes } from '../navigation/areas/safety';
 import type { SetupRoutes } from '../navigation/areas/setup';
 
-export type Routes = AccountRoutes & AttendanceRoutes & GateRoutes & OfficeRoutes & PeopleRoutes & PickupRoutes & SafetyRoutes & SetupRoutes;
+export type Routes = AccountRoutes &
+  AttendanceRoutes &
+  GateRoutes &
+  OfficeRoutes &
+  PeopleRoutes &
+  PickupRoutes &
+  SafetyRoutes &
+  SetupRoutes;
 
 export type RouteName = keyof Routes;
 

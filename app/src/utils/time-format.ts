@@ -8,7 +8,10 @@ export function createTimeFormat(language: string, timeZone: string) {
   const formatter = (options: Intl.DateTimeFormatOptions) => {
     let format: Intl.DateTimeFormat | undefined;
     return (iso: string) => {
-      format ??= new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, { ...options, timeZone: 'UTC' });
+      format ??= new Intl.DateTimeFormat(`${language}-IN-u-nu-latn`, {
+        ...options,
+        timeZone: 'UTC',
+      });
       return format.format(new Date(iso));
     };
   };

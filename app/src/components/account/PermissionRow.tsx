@@ -18,7 +18,13 @@ export function PermissionRow({ name }: { name: keyof typeof ICONS }) {
         state === 'granted' ? (
           <Badge tone="good" icon={Check} label={t('permissions.granted')} />
         ) : (
-          <Button compact variant="secondary" label={t('permissions.allow')} accessibilityLabel={t('permissions.allowNamed', { name: title })} onPress={ask} />
+          <Button
+            compact
+            variant="secondary"
+            label={t('permissions.allow')}
+            accessibilityLabel={t('permissions.allowNamed', { name: title })}
+            onPress={ask}
+          />
         )
       }
     />

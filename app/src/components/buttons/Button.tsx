@@ -45,7 +45,11 @@ export function Button(props: ButtonProps) {
         props.style,
       ]}
     >
-      {busy ? <ActivityIndicator color={color} aria-hidden /> : Icon && <Icon size={20} color={color} />}
+      {busy ? (
+        <ActivityIndicator color={color} aria-hidden />
+      ) : (
+        Icon && <Icon size={20} color={color} />
+      )}
       <Text centered style={[styles.label, { color }]}>
         {label}
       </Text>

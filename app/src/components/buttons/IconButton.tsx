@@ -13,7 +13,14 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({ icon: Icon, label, onPress, tone = 'info', filled, disabled }: IconButtonProps) {
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  tone = 'info',
+  filled,
+  disabled,
+}: IconButtonProps) {
   const { text, tint } = useTheme().tones[tone];
   return (
     <Touchable

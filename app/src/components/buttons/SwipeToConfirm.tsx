@@ -1,6 +1,13 @@
 import { ChevronsRight } from 'lucide-react-native';
 import { useEffect, useRef, useState } from 'react';
-import { ActivityIndicator, Animated, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import {
+  ActivityIndicator,
+  Animated,
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import { radius, spacing, useTheme } from '../../themes';
 import { Text } from '../text/Text';
 
@@ -17,7 +24,13 @@ interface SwipeToConfirmProps {
 const KNOB = 56;
 const FAR_ENOUGH = 0.8;
 
-export function SwipeToConfirm({ label, buttonLabel, onConfirm, busy, disabled }: SwipeToConfirmProps) {
+export function SwipeToConfirm({
+  label,
+  buttonLabel,
+  onConfirm,
+  busy,
+  disabled,
+}: SwipeToConfirmProps) {
   const { colors, tones } = useTheme();
   const [travel, setTravel] = useState(0);
   const [offset] = useState(() => new Animated.Value(0));
@@ -33,12 +46,27 @@ export function SwipeToConfirm({ label, buttonLabel, onConfirm, busy, disabled }
 
   return (
     <View
-      style={[styles.track, { backgroundColor: tones.good.tint, borderColor: colors.accent }, disabled && styles.disabled]}
+      style={[
+        styles.track,
+        { backgroundColor: tones.good.tint, borderColor: colors.accent },
+        disabled && styles.disabled,
+      ]}
       onLayout={({ nativeEvent }) => setTravel(nativeEvent.layout.width - KNOB - 2 * spacing.xs)}
     >
       {/* It lies under the cover, so only assistive technology can press it. */}
-      <Pressable role="button" aria-label={buttonLabel} disabled={locked} onPress={() => onConfirm()} style={StyleSheet.absoluteFill} />
-      <View aria-hidden collapsable={false} onStartShouldSetResponder={() => true} style={styles.cover}>
+      <Pressable
+        role="button"
+        aria-label={buttonLabel}
+        disabled={locked}
+        onPress={() => onConfirm()}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        aria-hidden
+        collapsable={false}
+        onStartShouldSetResponder={() => true}
+        style={styles.cover}
+      >
         <Text variant="strong" tone="good" centered>
           {label}
         </Text>
@@ -61,16 +89,28 @@ export function SwipeToConfirm({ label, buttonLabel, onConfirm, busy, disabled }
             onConfirm();
           }
         }}
-        style={[styles.knob, { backgroundColor: colors.accent, transform: [{ translateX: offset }] }]}
+        style={[
+          styles.knob,
+          { backgroundColor: colors.accent, transform: [{ translateX: offset }] },
+        ]}
       >
-        {busy ? <ActivityIndicator color={colors.onAccent} /> : <ChevronsRight size={28} color={colors.onAccent} />}
+        {busy ? (
+          <ActivityIndicator color={colors.onAccent} />
+        ) : (
+          <ChevronsRight size={28} color={colors.onAccent} />
+        )}
       </Animated.View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radius.pill, borderWidth: 1, justifyContent: 'center', userSelect: 'none' },
+  track: {
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    justifyContent: 'center',
+    userSelect: 'none',
+  },
   disabled: { opacity: 0.45 },
   cover: {
     minHeight: KNOB + 2 * spacing.xs,

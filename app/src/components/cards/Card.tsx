@@ -16,14 +16,28 @@ interface CardProps {
   children: ReactNode;
 }
 
-export function Card({ tone, onPress, rows, accessibilityLabel, testID, style, children }: CardProps) {
+export function Card({
+  tone,
+  onPress,
+  rows,
+  accessibilityLabel,
+  testID,
+  style,
+  children,
+}: CardProps) {
   const { colors, tones } = useTheme();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
       {...(onPress && { onPress: () => onPress(), 'aria-label': accessibilityLabel })}
       testID={testID}
-      style={[styles.card, { backgroundColor: colors.card, borderColor: colors.cardEdge }, rows && styles.rows, tone && styles.barred, style]}
+      style={[
+        styles.card,
+        { backgroundColor: colors.card, borderColor: colors.cardEdge },
+        rows && styles.rows,
+        tone && styles.barred,
+        style,
+      ]}
     >
       {tone && <View style={[styles.bar, { backgroundColor: tones[tone].solid }]} />}
       {children}
@@ -34,7 +48,13 @@ export function Card({ tone, onPress, rows, accessibilityLabel, testID, style, c
 const BAR_WIDTH = 5;
 
 const styles = StyleSheet.create({
-  card: { borderRadius: radius.card, borderWidth: 1, padding: spacing.lg, gap: spacing.sm, overflow: 'hidden' },
+  card: {
+    borderRadius: radius.card,
+    borderWidth: 1,
+    padding: spacing.lg,
+    gap: spacing.sm,
+    overflow: 'hidden',
+  },
   rows: { paddingVertical: spacing.xs, gap: 0 },
   barred: { paddingLeft: spacing.lg + BAR_WIDTH },
   bar: { position: 'absolute', top: 0, bottom: 0, left: 0, width: BAR_WIDTH },

@@ -1,4 +1,10 @@
-import { CircleAlert, CircleCheck, Info, TriangleAlert, type LucideIcon } from 'lucide-react-native';
+import {
+  CircleAlert,
+  CircleCheck,
+  Info,
+  TriangleAlert,
+  type LucideIcon,
+} from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme, type Tone } from '../../themes';
 import { Button, type Action } from '../buttons/Button';
@@ -24,7 +30,11 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
   const { text, tint } = useTheme().tones[tone];
   const Icon = icon ?? TONE_ICONS[tone];
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={[styles.banner, { backgroundColor: tint }]}>
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tint }]}
+    >
       <Icon size={20} color={text} />
       <View style={styles.texts}>
         {!!title && (
@@ -42,5 +52,10 @@ export function Banner({ message, title, tone = 'info', icon, action }: BannerPr
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: spacing.md, padding: spacing.md, borderRadius: radius.card },
   texts: { flex: 1 },
-  action: { alignSelf: 'flex-start', marginLeft: -spacing.xs, marginBottom: -spacing.md, marginTop: -spacing.xs },
+  action: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.xs,
+    marginBottom: -spacing.md,
+    marginTop: -spacing.xs,
+  },
 });

@@ -38,5 +38,10 @@ export class CrashBoundary extends Component<PropsWithChildren, { crashed: boole
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, justifyContent: 'center', padding: spacing.xl, backgroundColor: themes.dark.colors.page },
+  page: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: themes.dark.colors.page,
+  },
 });

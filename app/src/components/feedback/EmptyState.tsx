@@ -32,6 +32,11 @@ export function EmptyState({ icon, title, message, tone = 'neutral', action }: E
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xl, paddingHorizontal: spacing.lg },
+  state: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
   action: { marginTop: spacing.sm, paddingHorizontal: spacing.xl },
 });

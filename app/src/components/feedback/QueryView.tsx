@@ -29,11 +29,23 @@ const isEmptyArray = (data: unknown) => Array.isArray(data) && data.length === 0
 
 export function Spinner() {
   const { t } = useTranslation();
-  return <ActivityIndicator size="large" aria-label={t('loading')} color={useTheme().colors.accent} style={styles.spinner} />;
+  return (
+    <ActivityIndicator
+      size="large"
+      aria-label={t('loading')}
+      color={useTheme().colors.accent}
+      style={styles.spinner}
+    />
+  );
 }
 
 /** Draws a query's loading, failed, empty and out-of-date states around its data. */
-export function QueryView<Data>({ query, empty, isEmpty = isEmptyArray, children }: QueryViewProps<Data>) {
+export function QueryView<Data>({
+  query,
+  empty,
+  isEmpty = isEmptyArray,
+  children,
+}: QueryViewProps<Data>) {
   const { t } = useTranslation();
   const format = useTimeFormat();
   const { currentData: data, error, isFetching, fulfilledTimeStamp = 0, refetch } = query;
@@ -55,7 +67,12 @@ export function QueryView<Data>({ query, empty, isEmpty = isEmptyArray, children
   return (
     <>
       {!!error && (
-        <Banner tone="warning" message={t('outOfDate', { time: format.dayAndTime(fulfilledTimeStamp + clockOffset.get()) })} />
+        <Banner
+          tone="warning"
+          message={t('outOfDate', {
+            time: format.dayAndTime(fulfilledTimeStamp + clockOffset.get()),
+          })}
+        />
       )}
       {empty && isEmpty(data) ? empty : children(data)}
     </>

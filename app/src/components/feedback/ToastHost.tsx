@@ -34,7 +34,11 @@ export function ToastHost() {
           key={id}
           role="status"
           testID="toast"
-          style={[styles.toast, !onPress && styles.passive, { backgroundColor: colors.raised, borderColor: tones[tone].solid }]}
+          style={[
+            styles.toast,
+            !onPress && styles.passive,
+            { backgroundColor: colors.raised, borderColor: tones[tone].solid },
+          ]}
         >
           <View style={styles.message}>
             <ListRow

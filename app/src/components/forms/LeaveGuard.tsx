@@ -8,6 +8,9 @@ export function LeaveGuard({ when }: { when: boolean }) {
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
   return leaving ? (
-    <DiscardSheet onDiscard={() => navigation.dispatch(leaving)} onClose={() => setLeaving(undefined)} />
+    <DiscardSheet
+      onDiscard={() => navigation.dispatch(leaving)}
+      onClose={() => setLeaving(undefined)}
+    />
   ) : null;
 }

@@ -15,7 +15,12 @@ export function SubmitButton({ form, label, danger }: SubmitButtonProps) {
   return (
     <>
       {form.failure && <Banner tone="danger" message={form.failure} />}
-      <Button variant={danger ? 'danger' : 'primary'} label={label ?? t('save')} busy={form.busy} onPress={form.submit} />
+      <Button
+        variant={danger ? 'danger' : 'primary'}
+        label={label ?? t('save')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </>
   );
 }

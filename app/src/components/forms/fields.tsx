@@ -29,7 +29,12 @@ type FormTextProps<Values extends FieldValues> = Bound<Values, TextFieldProps> &
   emptyAs?: null;
 };
 
-export function FormText<Values extends FieldValues>({ control, name, emptyAs, ...rest }: FormTextProps<Values>) {
+export function FormText<Values extends FieldValues>({
+  control,
+  name,
+  emptyAs,
+  ...rest
+}: FormTextProps<Values>) {
   const { ref, input } = useBinding({ control, name });
   return (
     <TextField
@@ -47,34 +52,66 @@ export function FormPhone<Values extends FieldValues>(props: FormTextProps<Value
 }
 
 /** A whole number. */
-export function FormNumber<Values extends FieldValues>({ control, name, ...rest }: Bound<Values, TextFieldProps>) {
+export function FormNumber<Values extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, TextFieldProps>) {
   const { ref, input } = useBinding({ control, name });
   function change(typed: string) {
     const digits = toLatinDigits(typed).replace(/\D/g, '');
     input.onChange(digits ? Number(digits) : null);
   }
   return (
-    <TextField inputMode="numeric" maxLength={9} {...rest} ref={ref} value={String(input.value ?? '')} error={input.error} onChangeText={change} />
+    <TextField
+      inputMode="numeric"
+      maxLength={9}
+      {...rest}
+      ref={ref}
+      value={String(input.value ?? '')}
+      error={input.error}
+      onChangeText={change}
+    />
   );
 }
 
-export function FormMoment<Values extends FieldValues>({ control, name, ...rest }: Bound<Values, MomentFieldProps>) {
+export function FormMoment<Values extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, MomentFieldProps>) {
   return <MomentField {...rest} {...useBinding({ control, name }).input} />;
 }
 
-export function FormSelect<Values extends FieldValues, Value>({ control, name, ...rest }: Bound<Values, SelectProps<Value>>) {
+export function FormSelect<Values extends FieldValues, Value>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, SelectProps<Value>>) {
   return <Select<Value> {...rest} {...useBinding({ control, name }).input} />;
 }
 
-export function FormChips<Values extends FieldValues, Value>({ control, name, ...rest }: Bound<Values, ChipsProps<Value>>) {
+export function FormChips<Values extends FieldValues, Value>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, ChipsProps<Value>>) {
   return <Chips<Value> {...rest} {...useBinding({ control, name }).input} />;
 }
 
-export function FormMultiChips<Values extends FieldValues, Value>({ control, name, ...rest }: Bound<Values, ChipsProps<Value>>) {
+export function FormMultiChips<Values extends FieldValues, Value>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, ChipsProps<Value>>) {
   return <MultiChips<Value> {...rest} {...useBinding({ control, name }).input} />;
 }
 
-export function FormSwitch<Values extends FieldValues>({ control, name, ...rest }: Bound<Values, SwitchRowProps>) {
+export function FormSwitch<Values extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, SwitchRowProps>) {
   const { value, onChange } = useBinding({ control, name }).input;
   return <SwitchRow {...rest} value={Boolean(value)} onChange={onChange} />;
 }

@@ -16,7 +16,11 @@ export function GreetingBar() {
   const hasMessages = roles.some(role => ['parent', 'teacher', 'admin'].includes(role));
   return (
     <Row gap="none" style={[styles.bar, { borderColor: colors.raised }]}>
-      <Touchable aria-label={t('account:home.openSettings')} onPress={() => navigation.navigate('Settings')} style={styles.avatar}>
+      <Touchable
+        aria-label={t('account:home.openSettings')}
+        onPress={() => navigation.navigate('Settings')}
+        style={styles.avatar}
+      >
         <Avatar name={name} photoUrl={photoUrl} status={online ? 'good' : 'neutral'} />
       </Touchable>
       <Stack grow gap="none">
@@ -27,13 +31,28 @@ export function GreetingBar() {
           {staff ? `${today} · ${staff.schoolName}` : today}
         </Text>
       </Stack>
-      <IconButton icon={Bell} label={t('tabs.Notices')} onPress={() => navigation.navigate('Notices')} />
-      {hasMessages && <IconButton icon={MessageCircle} label={t('tabs.Messages')} onPress={() => navigation.navigate('Messages')} />}
+      <IconButton
+        icon={Bell}
+        label={t('tabs.Notices')}
+        onPress={() => navigation.navigate('Notices')}
+      />
+      {hasMessages && (
+        <IconButton
+          icon={MessageCircle}
+          label={t('tabs.Messages')}
+          onPress={() => navigation.navigate('Messages')}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm, borderBottomWidth: 1 },
+  bar: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+  },
   avatar: { padding: 2, marginRight: spacing.sm },
 });

@@ -7,6 +7,12 @@ export function NotificationsOffBanner() {
   const { t } = useTranslation('account');
   const { state, ask } = usePermission('notifications');
   return state && state !== 'granted' ? (
-    <Banner tone="warning" icon={BellOff} title={t('home.notificationsOff')} message={t('home.notificationsOffWhy')} action={{ label: t('home.turnOn'), onPress: ask }} />
+    <Banner
+      tone="warning"
+      icon={BellOff}
+      title={t('home.notificationsOff')}
+      message={t('home.notificationsOffWhy')}
+      action={{ label: t('home.turnOn'), onPress: ask }}
+    />
   ) : null;
 }

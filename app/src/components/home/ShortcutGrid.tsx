@@ -16,7 +16,9 @@ export function ShortcutGrid() {
   const navigation = useNavigation();
   const user = useMe();
   const tabs: string[] = tabsFor(user);
-  const onHome = shortcutsFor(user).filter(({ onHomeFor }) => onHomeFor?.some(role => user.roles.includes(role)));
+  const onHome = shortcutsFor(user).filter(({ onHomeFor }) =>
+    onHomeFor?.some(role => user.roles.includes(role)),
+  );
   const tiles = [...onHome, MORE].filter(({ route }) => !tabs.includes(route));
   if (tiles.length === 0) {
     return null;
@@ -26,7 +28,11 @@ export function ShortcutGrid() {
       <SectionHeading title={t('home.shortcuts')} />
       <Row wrap>
         {tiles.map(({ route, label, icon }) => (
-          <Card key={label} onPress={() => navigation.dispatch(CommonActions.navigate(route))} style={styles.tile}>
+          <Card
+            key={label}
+            onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+            style={styles.tile}
+          >
             <IconDisc icon={icon} />
             <Text variant="caption" centered>
               {translate(label)}
@@ -39,5 +45,12 @@ export function ShortcutGrid() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexBasis: '30%', flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', paddingVertical: spacing.md, paddingHorizontal: spacing.xs },
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
 });

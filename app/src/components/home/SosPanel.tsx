@@ -11,7 +11,11 @@ export function SosPanel() {
   return (
     <Card>
       <Row gap="lg">
-        <Touchable aria-label={t('home.sos')} onPress={() => navigation.navigate('Sos')} style={[styles.halo, { backgroundColor: tint }]}>
+        <Touchable
+          aria-label={t('home.sos')}
+          onPress={() => navigation.navigate('Sos')}
+          style={[styles.halo, { backgroundColor: tint }]}
+        >
           <View style={[styles.button, { backgroundColor: solid }]}>
             <Text variant="title" allowFontScaling={false} style={{ color: onSolid }}>
               {t('common:sos')}
@@ -36,5 +40,11 @@ export function SosPanel() {
 
 const styles = StyleSheet.create({
   halo: { padding: spacing.sm, borderRadius: radius.pill },
-  button: { width: 100, height: 100, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  button: {
+    width: 100,
+    height: 100,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

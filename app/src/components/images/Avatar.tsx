@@ -30,20 +30,37 @@ export function Avatar({ name, photoUrl, size = 44, status }: AvatarProps) {
           accessible
           accessibilityLabel={t('photoOf', { name: name ?? '' })}
           key={photoUrl}
- source={{ uri }}
+          source={{ uri }}
           style={[styles.circle, box]}
         />
       ) : (
-        <Text aria-hidden variant="strong" allowFontScaling={false} style={{ fontSize: size * 0.36, lineHeight: size * 0.6 }}>
+        <Text
+          aria-hidden
+          variant="strong"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.6 }}
+        >
           {initialsOf(name ?? '')}
         </Text>
       )}
-      {status && <View style={[styles.dot, { backgroundColor: tones[status].solid, borderColor: colors.page }]} />}
+      {status && (
+        <View
+          style={[styles.dot, { backgroundColor: tones[status].solid, borderColor: colors.page }]}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   circle: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
-  dot: { position: 'absolute', right: -1, bottom: -1, width: 15, height: 15, borderRadius: radius.pill, borderWidth: 2 },
+  dot: {
+    position: 'absolute',
+    right: -1,
+    bottom: -1,
+    width: 15,
+    height: 15,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+  },
 });

@@ -43,7 +43,12 @@ export function Chips<Value>({ options, value, onChange, ...group }: ChipsProps<
 }
 
 /** Any number of a few. */
-export function MultiChips<Value>({ options, value = [], onChange, ...group }: ChipsProps<Value, Value[]>) {
+export function MultiChips<Value>({
+  options,
+  value = [],
+  onChange,
+  ...group
+}: ChipsProps<Value, Value[]>) {
   const toggle = (item: Value) =>
     onChange(value.includes(item) ? value.filter(other => other !== item) : [...value, item]);
   return (
@@ -61,16 +66,29 @@ export function MultiChips<Value>({ options, value = [], onChange, ...group }: C
   );
 }
 
-function Group({ layout = 'wrap', role, children, ...field }: PropsWithChildren<GroupProps & { role: 'group' | 'radiogroup' }>) {
+function Group({
+  layout = 'wrap',
+  role,
+  children,
+  ...field
+}: PropsWithChildren<GroupProps & { role: 'group' | 'radiogroup' }>) {
   const chips = (
-    <View role={role} aria-label={field.label} style={[styles.group, layout === 'wrap' && styles.wrap]}>
+    <View
+      role={role}
+      aria-label={field.label}
+      style={[styles.group, layout === 'wrap' && styles.wrap]}
+    >
       {children}
     </View>
   );
   return (
     <Field {...field}>
       {layout === 'scroll' ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
           {chips}
         </ScrollView>
       ) : (
@@ -96,7 +114,12 @@ function Chip({ role, option, chosen, segment, onPress }: ChipProps) {
     ? { backgroundColor: tones.good.tint, borderColor: tones.good.text }
     : { backgroundColor: colors.input, borderColor: colors.input };
   return (
-    <Touchable role={role} aria-checked={chosen} onPress={onPress} style={[styles.chip, segment && styles.segment, surface]}>
+    <Touchable
+      role={role}
+      aria-checked={chosen}
+      onPress={onPress}
+      style={[styles.chip, segment && styles.segment, surface]}
+    >
       {Icon && <Icon size={sizes.smallIcon} color={tones[tone].text} />}
       <Text variant="strong" tone={tone} centered>
         {option.label}

@@ -14,7 +14,14 @@ interface CodeFieldProps extends FieldProps {
 }
 
 /** One box a digit. It takes pasted codes with spaces, and Devanagari and Bengali digits. */
-export function CodeField({ value, onChange, onFilled, length = 6, autoFocus = true, ...field }: CodeFieldProps) {
+export function CodeField({
+  value,
+  onChange,
+  onFilled,
+  length = 6,
+  autoFocus = true,
+  ...field
+}: CodeFieldProps) {
   const { colors, tones } = useTheme();
   const boxes = useRef<OtpInputRef>(null);
   useEffect(() => boxes.current?.setValue(value), [value]);
@@ -37,7 +44,12 @@ export function CodeField({ value, onChange, onFilled, length = 6, autoFocus = t
         focusColor={tones.good.text}
         hideStick
         textProps={{ maxFontSizeMultiplier: 1.4 }}
-        textInputProps={{ 'aria-label': field.label, value, onChangeText: change, maxLength: undefined }}
+        textInputProps={{
+          'aria-label': field.label,
+          value,
+          onChangeText: change,
+          maxLength: undefined,
+        }}
         theme={{
           containerStyle: styles.boxes,
           pinCodeContainerStyle: { ...styles.box, backgroundColor: colors.input, borderColor },

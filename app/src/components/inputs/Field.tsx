@@ -23,7 +23,12 @@ export function Field({ label, hideLabel, hint, error, children }: PropsWithChil
       )}
       {children}
       {!!(error ?? hint) && (
-        <Text variant="caption" tone={error ? 'danger' : 'neutral'} role={error ? 'alert' : undefined} aria-live="polite">
+        <Text
+          variant="caption"
+          tone={error ? 'danger' : 'neutral'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+        >
           {error ?? hint}
         </Text>
       )}
@@ -37,11 +42,21 @@ interface InputBoxProps {
   invalid?: boolean;
 }
 
-export function InputBox({ icon: Icon, focused, invalid, children }: PropsWithChildren<InputBoxProps>) {
+export function InputBox({
+  icon: Icon,
+  focused,
+  invalid,
+  children,
+}: PropsWithChildren<InputBoxProps>) {
   const { colors, tones } = useTheme();
   const restingEdge = focused ? tones.good.text : colors.input;
   return (
-    <View style={[styles.box, { backgroundColor: colors.input, borderColor: invalid ? tones.danger.solid : restingEdge }]}>
+    <View
+      style={[
+        styles.box,
+        { backgroundColor: colors.input, borderColor: invalid ? tones.danger.solid : restingEdge },
+      ]}
+    >
       {Icon && <Icon size={20} color={colors.muted} />}
       {children}
     </View>

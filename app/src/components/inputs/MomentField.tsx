@@ -31,10 +31,15 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
   };
 
   function open() {
-    const now = mode === 'time' ? clockTimeOf(serverNow(), format.timeZone) : format.dayOf(serverNow());
+    const now =
+      mode === 'time' ? clockTimeOf(serverNow(), format.timeZone) : format.dayOf(serverNow());
     const start = toDate(value || now);
     if (Platform.OS === 'android') {
-      DateTimePickerAndroid.open({ ...picker, value: start, onValueChange: (_, date) => choose(date) });
+      DateTimePickerAndroid.open({
+        ...picker,
+        value: start,
+        onValueChange: (_, date) => choose(date),
+      });
     } else {
       setDraft(start);
     }
@@ -43,7 +48,12 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
   const describe = mode === 'time' ? format.clockTime : format.date;
   return (
     <>
-      <PickerField {...field} icon={mode === 'time' ? Clock : CalendarDays} shown={value ? describe(value) : undefined} onPress={open} />
+      <PickerField
+        {...field}
+        icon={mode === 'time' ? Clock : CalendarDays}
+        shown={value ? describe(value) : undefined}
+        onPress={open}
+      />
       {draft && (
         <Sheet title={field.label} onClose={() => setDraft(undefined)}>
           <DateTimePicker

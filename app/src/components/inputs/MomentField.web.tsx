@@ -32,4 +32,12 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
 }
 
 const { fontFamily, fontSize } = typography.body;
-const inputStyle = { width: '100%', minWidth: 0, height: sizes.touch, border: 0, background: 'none', fontFamily, fontSize };
+const inputStyle = {
+  width: '100%',
+  minWidth: 0,
+  height: sizes.touch,
+  border: 0,
+  background: 'none',
+  fontFamily,
+  fontSize,
+};

@@ -22,7 +22,11 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
       autoCorrect={false}
       enterKeyHint="search"
       maxLength={100}
-      trailing={!!input.value && <IconButton icon={X} label={t('clear')} onPress={() => input.onChangeText('')} />}
+      trailing={
+        !!input.value && (
+          <IconButton icon={X} label={t('clear')} onPress={() => input.onChangeText('')} />
+        )
+      }
     />
   );
 }

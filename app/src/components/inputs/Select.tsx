@@ -17,9 +17,19 @@ export function Select<Value>({ options, value, onChange, ...field }: SelectProp
   const [open, setOpen] = useState(false);
   return (
     <>
-      <PickerField {...field} shown={options.find(option => option.value === value)?.label} onPress={() => setOpen(true)} />
+      <PickerField
+        {...field}
+        shown={options.find(option => option.value === value)?.label}
+        onPress={() => setOpen(true)}
+      />
       {open && (
-        <OptionSheet title={field.label} options={options} value={value} onChange={onChange} onClose={() => setOpen(false)} />
+        <OptionSheet
+          title={field.label}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -10,7 +10,15 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hideLabel, hint, error, icon, trailing, ...input }: TextFieldProps) {
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  icon,
+  trailing,
+  ...input
+}: TextFieldProps) {
   const { colors, mode } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
@@ -31,7 +39,12 @@ export function TextField({ label, hideLabel, hint, error, icon, trailing, ...in
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[typography.body, styles.input, input.multiline && styles.lines, { color: colors.text }]}
+          style={[
+            typography.body,
+            styles.input,
+            input.multiline && styles.lines,
+            { color: colors.text },
+          ]}
         />
         {trailing}
       </InputBox>
@@ -40,6 +53,12 @@ export function TextField({ label, hideLabel, hint, error, icon, trailing, ...in
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minWidth: 0, minHeight: sizes.touch, paddingVertical: spacing.md, paddingHorizontal: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touch,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 0,
+  },
   lines: { minHeight: 88, maxHeight: 160, textAlignVertical: 'top' },
 });

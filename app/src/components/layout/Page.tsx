@@ -31,21 +31,30 @@ export function Page({ header, body = 'scroll', footer, children, ...titleBar }:
     paddingRight: insets.right,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: colors.page }, hidden && styles.hidden]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.page }, hidden && styles.hidden]}
+    >
       <View role="main" style={[styles.fill, styles.column, frame]}>
         {header ?? <TitleBar {...titleBar} isTab={isTab} />}
         <OfflineStrip />
         {body === 'scroll' ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.padded, styles.scrolled, { paddingBottom: spacing.lg + (footer ? 0 : clearance) }]}
+            contentContainerStyle={[
+              styles.padded,
+              styles.scrolled,
+              { paddingBottom: spacing.lg + (footer ? 0 : clearance) },
+            ]}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[styles.fill, body === 'fixed' && styles.padded]}>{children}</View>
         )}
-        {!!footer && <View style={[styles.footer, { paddingBottom: spacing.md + clearance }]}>{footer}</View>}
+        {!!footer && (
+          <View style={[styles.footer, { paddingBottom: spacing.md + clearance }]}>{footer}</View>
+        )}
       </View>
     </KeyboardAvoidingView>
   );

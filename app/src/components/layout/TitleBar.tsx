@@ -16,7 +16,13 @@ export interface TitleBarProps {
   onBack?: () => void;
 }
 
-export function TitleBar({ title, subtitle, actions, onBack, isTab }: TitleBarProps & { isTab: boolean }) {
+export function TitleBar({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  isTab,
+}: TitleBarProps & { isTab: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = onBack ?? (!isTab && navigation.canGoBack() ? navigation.goBack : undefined);

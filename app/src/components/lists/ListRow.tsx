@@ -5,7 +5,10 @@ import { sizes, spacing, useTheme, type Tone } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
 
-export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'disabled' | 'testID'> {
+export interface ListRowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'disabled' | 'testID'
+> {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
@@ -17,7 +20,16 @@ export interface ListRowProps extends Pick<PressableProps, 'role' | 'aria-checke
   onPress?: () => void;
 }
 
-export function ListRow({ title, subtitle, icon: Icon, leading, trailing, tone, onPress, ...rest }: ListRowProps) {
+export function ListRow({
+  title,
+  subtitle,
+  icon: Icon,
+  leading,
+  trailing,
+  tone,
+  onPress,
+  ...rest
+}: ListRowProps) {
   const { colors, tones } = useTheme();
   const content = (
     <>
@@ -47,6 +59,12 @@ export function ListRow({ title, subtitle, icon: Icon, leading, trailing, tone, 
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   texts: { flex: 1 },
 });

@@ -25,7 +25,14 @@ export function PagedList<Item>({ query, empty, ...rest }: PagedListProps<Item>)
           ListEmptyComponent={empty}
           onEndReached={() => hasNextPage && !isFetching && !error && fetchNextPage()}
           ListFooterComponent={
-            hasNextPage ? <Button variant="quiet" label={t('showMore')} busy={isFetching} onPress={fetchNextPage} /> : null
+            hasNextPage ? (
+              <Button
+                variant="quiet"
+                label={t('showMore')}
+                busy={isFetching}
+                onPress={fetchNextPage}
+              />
+            ) : null
           }
           {...rest}
         />

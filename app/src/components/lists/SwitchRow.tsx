@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { radius, useTheme } from '../../themes';
 import { ListRow, type ListRowProps } from './ListRow';
 
-export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+export interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'disabled'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
@@ -18,7 +21,13 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.on, { backgroundColor: value ? colors.accent : colors.line }]}>
+        <View
+          style={[
+            styles.track,
+            value && styles.on,
+            { backgroundColor: value ? colors.accent : colors.line },
+          ]}
+        >
           <View style={[styles.thumb, { backgroundColor: value ? colors.onAccent : colors.muted }]}>
             {value && <Check size={14} strokeWidth={3} color={colors.accent} />}
           </View>
@@ -31,5 +40,11 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
 const styles = StyleSheet.create({
   track: { width: 48, padding: 3, borderRadius: radius.pill },
   on: { alignItems: 'flex-end' },
-  thumb: { width: 22, height: 22, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

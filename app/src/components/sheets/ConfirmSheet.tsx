@@ -43,7 +43,12 @@ function OpenConfirmSheet(props: ConfirmSheetProps) {
       footer={
         <>
           {failure && <Banner tone="danger" message={failure} />}
-          <Button variant={danger ? 'danger' : 'primary'} label={confirmLabel} busy={busy} onPress={confirm} />
+          <Button
+            variant={danger ? 'danger' : 'primary'}
+            label={confirmLabel}
+            busy={busy}
+            onPress={confirm}
+          />
           <Button variant="secondary" label={cancelLabel ?? t('cancel')} onPress={onClose} />
         </>
       }

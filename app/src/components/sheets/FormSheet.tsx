@@ -11,7 +11,15 @@ interface FormSheetProps extends Omit<SheetProps, 'body'> {
 }
 
 /** A short form in a sheet. It asks before it closes over something typed. */
-export function FormSheet({ form, submitLabel, danger, footer, onClose, children, ...sheet }: FormSheetProps) {
+export function FormSheet({
+  form,
+  submitLabel,
+  danger,
+  footer,
+  onClose,
+  children,
+  ...sheet
+}: FormSheetProps) {
   const [asking, setAsking] = useState(false);
   return (
     <Sheet

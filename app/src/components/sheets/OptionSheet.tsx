@@ -18,10 +18,17 @@ interface OptionSheetProps<Value> extends Pick<SheetProps, 'title' | 'visible' |
 const SEARCH_FROM = 12;
 
 /** Picks one of up to a few hundred options, and closes. */
-export function OptionSheet<Value>({ options, value, onChange, ...sheet }: OptionSheetProps<Value>) {
+export function OptionSheet<Value>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: OptionSheetProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const matches = options.filter(({ label }) => label.toLowerCase().includes(search.trim().toLowerCase()));
+  const matches = options.filter(({ label }) =>
+    label.toLowerCase().includes(search.trim().toLowerCase()),
+  );
   return (
     <Sheet {...sheet}>
       {options.length >= SEARCH_FROM && <SearchField value={search} onChangeText={setSearch} />}

@@ -19,12 +19,23 @@ interface ReasonSheetProps extends Pick<SheetProps, 'title' | 'visible' | 'onClo
 export const ReasonSheet = ({ visible = true, ...props }: ReasonSheetProps) =>
   visible ? <OpenReasonSheet {...props} /> : null;
 
-function OpenReasonSheet({ message, confirmLabel, maxLength = 200, onConfirm, children, ...sheet }: ReasonSheetProps) {
+function OpenReasonSheet({
+  message,
+  confirmLabel,
+  maxLength = 200,
+  onConfirm,
+  children,
+  ...sheet
+}: ReasonSheetProps) {
   const { t } = useTranslation();
-  const form = useSchemaForm(z.object({ reason: requiredText(maxLength) }), { reason: '' }, async ({ reason }) => {
-    await onConfirm(reason);
-    sheet.onClose();
-  });
+  const form = useSchemaForm(
+    z.object({ reason: requiredText(maxLength) }),
+    { reason: '' },
+    async ({ reason }) => {
+      await onConfirm(reason);
+      sheet.onClose();
+    },
+  );
   return (
     <FormSheet {...sheet} form={form} submitLabel={confirmLabel}>
       {!!message && <Text muted>{message}</Text>}

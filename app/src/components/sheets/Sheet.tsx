@@ -1,7 +1,15 @@
 import { X } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, sizes, spacing, useTheme } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
@@ -19,7 +27,14 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({ title, onClose, visible = true, footer, body = 'scroll', children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  visible = true,
+  footer,
+  body = 'scroll',
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -35,13 +50,23 @@ export function Sheet({ title, onClose, visible = true, footer, body = 'scroll',
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.xl }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.xl },
+        ]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[
             styles.sheet,
             body === 'fixed' && styles.fill,
-            { backgroundColor: colors.sheet, borderColor: colors.line, paddingBottom: insets.bottom + spacing.md },
+            {
+              backgroundColor: colors.sheet,
+              borderColor: colors.line,
+              paddingBottom: insets.bottom + spacing.md,
+            },
           ]}
         >
           <View style={styles.header}>
@@ -76,7 +101,12 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     borderTopWidth: 1,
   },
-  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs, gap: spacing.md },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, gap: spacing.sm },
 });

@@ -16,5 +16,9 @@ export type AccountRoutes = {
 
 export const accountArea: Area = {
   screens: { Home: HomeScreen, More: MoreScreen },
-homeSections: [{ order: 15, component: NotificationsOffBanner }, { order: 30, component: SosPanel }, { order: 60, component: ShortcutGrid }],
+  homeSections: [
+    { order: 15, component: NotificationsOffBanner },
+    { order: 30, component: SosPanel },
+    { order: 60, component: ShortcutGrid },
+  ],
 };

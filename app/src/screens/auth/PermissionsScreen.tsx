@@ -11,9 +11,19 @@ export function PermissionsScreen() {
   return (
     <Page
       actions={<EmergencyCallButton compact />}
-      footer={<Button label={t('common:continue')} onPress={() => dispatch(preferencesChanged({ permissionsExplained: true }))} />}
+      footer={
+        <Button
+          label={t('common:continue')}
+          onPress={() => dispatch(preferencesChanged({ permissionsExplained: true }))}
+        />
+      }
     >
-      <EmptyState icon={ShieldCheck} tone="good" title={t('permissions.title')} message={t('permissions.intro')} />
+      <EmptyState
+        icon={ShieldCheck}
+        tone="good"
+        title={t('permissions.title')}
+        message={t('permissions.intro')}
+      />
       <Card rows>
         <PermissionRow name="notifications" />
         <PermissionRow name="location" />

@@ -1,16 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { personName } from '@school-safety/core/common';
-import { Backpack, HeartHandshake, IdCard, LogOut, School, Shield, User, Users } from 'lucide-react-native';
+import {
+  Backpack,
+  HeartHandshake,
+  IdCard,
+  LogOut,
+  School,
+  Shield,
+  User,
+  Users,
+} from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Card, EmergencyCallButton, Field, FormText, IconButton, OptionRow, Page, Stack, SubmitButton, useBinding } from '../../components';
+import {
+  Card,
+  EmergencyCallButton,
+  Field,
+  FormText,
+  IconButton,
+  OptionRow,
+  Page,
+  Stack,
+  SubmitButton,
+  useBinding,
+} from '../../components';
 import { useMe, useSchemaForm } from '../../hooks';
 import { useAppDispatch } from '../../redux/hooks';
 import { useUpdateMeMutation } from '../../services/accounts/accounts-api';
 import { signOut } from '../../services/auth/session';
 
 const USES = ['parent', 'student', 'volunteer', 'public', 'staff', 'founder'] as const;
-const ICONS = { parent: Users, student: Backpack, volunteer: HeartHandshake, public: Shield, staff: IdCard, founder: School };
+const ICONS = {
+  parent: Users,
+  student: Backpack,
+  volunteer: HeartHandshake,
+  public: Shield,
+  staff: IdCard,
+  founder: School,
+};
 const schema = z.object({ name: personName, use: z.enum(USES, 'required') });
 
 /** Staff roles come by a code alone, so those two choices lead on to where it is entered. */
@@ -28,7 +55,11 @@ export function ProfileSetupScreen() {
       navigation.navigate(use === 'staff' ? 'JoinSchool' : 'CreateSchool');
     }
   });
-  const { value: chosen, onChange: choose, error } = useBinding({ control: form.control, name: 'use' }).input;
+  const {
+    value: chosen,
+    onChange: choose,
+    error,
+  } = useBinding({ control: form.control, name: 'use' }).input;
 
   return (
     <Page
@@ -36,12 +67,23 @@ export function ProfileSetupScreen() {
       actions={
         <>
           <EmergencyCallButton compact />
-          <IconButton icon={LogOut} label={t('settings.signOut')} onPress={() => dispatch(signOut())} />
+          <IconButton
+            icon={LogOut}
+            label={t('settings.signOut')}
+            onPress={() => dispatch(signOut())}
+          />
         </>
       }
       footer={<SubmitButton form={form} label={t('common:continue')} />}
     >
-      <FormText control={form.control} name="name" label={t('profile.name')} icon={User} autoComplete="name" autoCapitalize="words" />
+      <FormText
+        control={form.control}
+        name="name"
+        label={t('profile.name')}
+        icon={User}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
       <Field label={t('profile.use')} error={error}>
         <Card rows>
           <Stack role="radiogroup" aria-label={t('profile.use')} gap="none">
@@ -51,7 +93,10 @@ export function ProfileSetupScreen() {
                 option={{
                   value: use,
                   icon: ICONS[use],
-                  label: use === 'staff' || use === 'founder' ? t(`profile.${use}`) : t(`common:roles.${use}`),
+                  label:
+                    use === 'staff' || use === 'founder'
+                      ? t(`profile.${use}`)
+                      : t(`common:roles.${use}`),
                   hint: t(`profile.hints.${use}`),
                 }}
                 chosen={use === chosen}

@@ -3,7 +3,15 @@ import { SIGN_IN_CODE_LENGTH, accountsApi } from '@school-safety/core/accounts';
 import { SECOND, formatPhone } from '@school-safety/core/common';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CodeField, EmergencyCallButton, Page, SubmitButton, Text, useBinding } from '../../components';
+import {
+  Button,
+  CodeField,
+  EmergencyCallButton,
+  Page,
+  SubmitButton,
+  Text,
+  useBinding,
+} from '../../components';
 import { useSchemaForm } from '../../hooks';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { SignedOutRoutes } from '../../navigation/SignedOutNavigator';
@@ -18,13 +26,21 @@ export function SignInCodeScreen({ route }: NativeStackScreenProps<SignedOutRout
   const { phone } = route.params;
   const { t } = useTranslation('account');
   const dispatch = useAppDispatch();
-  const form = useSchemaForm(accountsApi.verifyCode.body, { phone, code: '' }, body => dispatch(signIn(body)));
+  const form = useSchemaForm(accountsApi.verifyCode.body, { phone, code: '' }, body =>
+    dispatch(signIn(body)),
+  );
   const { input } = useBinding({ control: form.control, name: 'code' });
 
   return (
     <Page title={t('code.title')} footer={<EmergencyCallButton compact />}>
       <Text muted>{t('code.sentTo', { phone: formatPhone(phone) })}</Text>
-      <CodeField {...input} hideLabel label={t('code.label')} length={SIGN_IN_CODE_LENGTH} onFilled={form.submit} />
+      <CodeField
+        {...input}
+        hideLabel
+        label={t('code.label')}
+        length={SIGN_IN_CODE_LENGTH}
+        onFilled={form.submit}
+      />
       <SubmitButton form={form} label={t('code.submit')} />
       <ResendButton phone={phone} onResend={() => form.resetField('code')} />
     </Page>
@@ -46,5 +62,12 @@ function ResendButton({ phone, onResend }: { phone: string; onResend: () => void
     void attempt(callApi(accountsApi.requestCode, { body: { phone, language } }), t('code.resent'));
   }
 
-  return <Button variant="quiet" disabled={seconds > 0} label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')} onPress={resend} />;
+  return (
+    <Button
+      variant="quiet"
+      disabled={seconds > 0}
+      label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
+      onPress={resend}
+    />
+  );
 }

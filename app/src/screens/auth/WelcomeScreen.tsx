@@ -4,7 +4,16 @@ import { Languages } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, EmergencyCallButton, FormPhone, Page, Row, Stack, SubmitButton, Text } from '../../components';
+import {
+  Button,
+  EmergencyCallButton,
+  FormPhone,
+  Page,
+  Row,
+  Stack,
+  SubmitButton,
+  Text,
+} from '../../components';
 import { LanguageSheet } from '../../components/account/LanguageSheet';
 import { Logo } from '../../components/images/Logo';
 import { useSchemaForm } from '../../hooks';
@@ -27,7 +36,13 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignedOutRo
     <Page
       header={
         <Row style={styles.header}>
-          <Button compact variant="quiet" icon={Languages} label={LANGUAGE_NAMES[language]} onPress={() => setChoosingLanguage(true)} />
+          <Button
+            compact
+            variant="quiet"
+            icon={Languages}
+            label={LANGUAGE_NAMES[language]}
+            onPress={() => setChoosingLanguage(true)}
+          />
           <EmergencyCallButton compact />
         </Row>
       }
@@ -43,7 +58,14 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignedOutRo
           </Text>
         </Stack>
         <Stack gap="lg">
-          <FormPhone control={form.control} name="phone" label={t('common:phone')} hint={t('welcome.phoneHint')} autoComplete="tel" onSubmitEditing={form.submit} />
+          <FormPhone
+            control={form.control}
+            name="phone"
+            label={t('common:phone')}
+            hint={t('welcome.phoneHint')}
+            autoComplete="tel"
+            onSubmitEditing={form.submit}
+          />
           <SubmitButton form={form} label={t('welcome.sendCode')} />
         </Stack>
       </Stack>
@@ -53,7 +75,16 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignedOutRo
 }
 
 const styles = StyleSheet.create({
-  header: { justifyContent: 'space-between', paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  body: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.sm, paddingBottom: spacing.xxl },
+  header: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingBottom: spacing.xxl,
+  },
   greeting: { alignItems: 'center' },
 });

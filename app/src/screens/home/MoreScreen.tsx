@@ -20,7 +20,12 @@ export function MoreScreen() {
             {shortcuts
               .filter(entry => entry.group === group)
               .map(({ route, label, icon }) => (
-                <ListRow key={label} icon={icon} title={translate(label)} onPress={() => navigation.dispatch(CommonActions.navigate(route))} />
+                <ListRow
+                  key={label}
+                  icon={icon}
+                  title={translate(label)}
+                  onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+                />
               ))}
           </Card>
         </Stack>

@@ -1,5 +1,14 @@
 import { Platform } from 'react-native';
-import { PERMISSIONS, checkMultiple, checkNotifications, openSettings, requestMultiple, requestNotifications, type Permission, type PermissionStatus } from 'react-native-permissions';
+import {
+  PERMISSIONS,
+  checkMultiple,
+  checkNotifications,
+  openSettings,
+  requestMultiple,
+  requestNotifications,
+  type Permission,
+  type PermissionStatus,
+} from 'react-native-permissions';
 import type { PermissionName, PermissionState } from './permission-types';
 
 function systemNames(name: 'location' | 'camera'): Permission[] {
@@ -7,7 +16,10 @@ function systemNames(name: 'location' | 'camera'): Permission[] {
   return Platform.OS === 'ios'
     ? { location: [IOS.LOCATION_WHEN_IN_USE], camera: [IOS.CAMERA] }[name]
     : // Android ignores a request for the precise location that leaves out the approximate one.
-      { location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION], camera: [ANDROID.CAMERA] }[name];
+      {
+        location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
+        camera: [ANDROID.CAMERA],
+      }[name];
 }
 
 function toState(statuses: PermissionStatus[]): PermissionState {

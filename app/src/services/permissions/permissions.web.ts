@@ -16,7 +16,9 @@ const ASK: Record<PermissionName, () => Promise<unknown>> = {
 };
 
 export async function checkPermission(name: PermissionName): Promise<PermissionState> {
-  const { state } = await navigator.permissions.query({ name: name === 'location' ? 'geolocation' : name });
+  const { state } = await navigator.permissions.query({
+    name: name === 'location' ? 'geolocation' : name,
+  });
   return STATES[state];
 }
 

@@ -57,7 +57,9 @@ export async function loadPhoto(photoUrl: string): Promise<string> {
 }
 
 /** Fetches photos for use without a network, the most needed first. It never throws. */
-export async function prefetchPhotos(photoUrls: readonly (string | null | undefined)[]): Promise<void> {
+export async function prefetchPhotos(
+  photoUrls: readonly (string | null | undefined)[],
+): Promise<void> {
   const waiting = photoUrls.filter(url => url && !photos.contains(url)).reverse();
   // Past the budget, later photos would only push out the earlier ones.
   let room = BUDGET * 0.9 - photoUrls.reduce((sum, url) => sum + (sizes.get(url ?? '') ?? 0), 0);

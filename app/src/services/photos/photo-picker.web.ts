@@ -20,7 +20,10 @@ export async function pickPhoto(): Promise<PickedPhoto | null> {
   const image = await createImageBitmap(file).catch(() => Promise.reject(unreadable));
   const side = Math.min(image.width, image.height);
   const [left, top] = [(image.width - side) / 2, (image.height - side) / 2];
-  const canvas = Object.assign(document.createElement('canvas'), { width: PICKED_SIDE, height: PICKED_SIDE });
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width: PICKED_SIDE,
+    height: PICKED_SIDE,
+  });
   canvas.getContext('2d')?.drawImage(image, left, top, side, side, 0, 0, PICKED_SIDE, PICKED_SIDE);
   const uri = canvas.toDataURL('image/jpeg', 0.85);
   return { uri, base64: uri.slice(uri.indexOf(',') + 1) };
