@@ -1,4 +1,4 @@
-import { FACE_VECTOR_LENGTH } from '../face';
+import { FACE_VECTOR_LENGTH } from '../face/vector';
 
 export type Vector = ArrayLike<number>;
 
