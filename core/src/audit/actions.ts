@@ -24,6 +24,14 @@ export const AUDIT_ACTIONS = [
   'collector.resumed',
   'block.set',
   'block.lifted',
+  'pickup.released_early',
+  'pickup.handed_over',
+  'pickup.overridden',
+  'pickup.refused',
+  'pickup.requeued',
+  'pickup.incident',
+  'pickup.left_unverified',
+  'pickup.undone',
 ] as const;
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clockTime, done, endpoint, id, pageOf, pageQuery, text } from '../common';
+import { faceSample } from '../face';
 import { CODE_LENGTH, isCodeToken, tidyDigits } from './codes';
 import {
   GUARD_REASONS,
@@ -31,7 +32,7 @@ const digits = z
 export const proof = z.discriminatedUnion('method', [
   z.object({ method: z.literal('qr'), token: z.string().refine(isCodeToken, 'invalid') }),
   z.object({ method: z.literal('digits'), digits }),
-  z.object({ method: z.literal('face'), vector: z.array(z.number()).length(128) }),
+  faceSample.extend({ method: z.literal('face') }),
   z.object({ method: z.literal('list'), guardianshipId: id }),
 ]);
 export type Proof = z.infer<typeof proof>;
@@ -45,8 +46,8 @@ export const pickupApi = {
   board: endpoint({
     method: 'GET',
     path: '/pickup/board',
-    summary: "Read today's batches with their counts, and the children of one",
-    query: z.object({ batchId: batchKey.optional() }),
+    summary: "Read today's batches with their counts, and one class of a batch",
+    query: z.object({ batchId: batchKey.optional(), classId: id.optional() }),
     response: board,
   }),
   releaseBatch: endpoint({

@@ -1,5 +1,6 @@
 import { MINUTE, after } from '../common';
-import { BARS, type Bar } from './collectors';
+import type { Standing } from '../guardians';
+import { BARS, type Bar, barOf } from './collectors';
 import { type PickupState, isCollected, isInQueue } from './states';
 
 export const INCIDENT_REASONS = [...BARS, 'not_released', 'already_collected'] as const;
@@ -11,6 +12,16 @@ export const CLOCK_TOLERANCE = 2 * MINUTE;
 /** Offline, only a child last known to be released today goes home on the guard's word alone. */
 export const needsAdminOffline = (state: PickupState, listDay: string, today: string): boolean =>
   listDay !== today || !isInQueue(state);
+
+/**
+ * What barred a person when they took the child. One who was removed clearly later was still
+ * allowed; a custody block counts whenever it was set.
+ */
+export function barAt(person: Standing & { endedAt: Date | null }, at: Date, day: string) {
+  const endedLater = person.endedAt !== null && person.endedAt > after(at, CLOCK_TOLERANCE);
+  const wasActive = endedLater && (person.status === 'removed' || person.status === 'suspended');
+  return barOf(wasActive ? { ...person, status: 'active' } : person, day);
+}
 
 export interface OfflineFacts {
   /** When the child was given out. */

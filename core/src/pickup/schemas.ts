@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clientId, clockTime, day, id, instant, photoUrl, requiredText } from '../common';
+import { WAYS_HOME } from '../students';
 import { BARS } from './collectors';
 import { INCIDENT_REASONS } from './offline';
 import { BOARD_STATUSES, HOLDS, PICKUP_STATES } from './states';
@@ -26,15 +27,13 @@ export const pickupReason = requiredText(300);
 const child = z.object({ studentId: id, name: z.string(), className: z.string(), photoUrl });
 const collector = z.object({ name: z.string(), relation: z.string(), photoUrl });
 export type Collector = z.infer<typeof collector>;
-const goesHome = z.enum(['guardian', 'bus', 'alone']);
 const state = z.enum(PICKUP_STATES);
 
 export const boardChild = child.extend({
-  goesHome,
+  goesHome: z.enum(WAYS_HOME),
   state,
   status: z.enum(BOARD_STATUSES),
   uncollected: z.boolean(),
-  releasedAt: instant.nullable(),
   /** The handover or incident that stands, which is what an undo names. */
   handover: z
     .object({ id, at: instant, collectorName: z.string().nullable(), offline: z.boolean() })
@@ -49,6 +48,7 @@ export const boardBatch = z.object({
   releaseTime: clockTime,
   due: z.boolean(),
   releasedAt: instant.nullable(),
+  classes: z.array(z.object({ id, name: z.string() })),
   counts: z.record(z.enum(BOARD_STATUSES), z.number()),
 });
 export type BoardBatch = z.infer<typeof boardBatch>;
@@ -64,10 +64,12 @@ export type EarlyRequest = z.infer<typeof earlyRequest>;
 export const board = z.object({
   day,
   batches: z.array(boardBatch),
-  /** The children of the batch that was asked for. */
+  /** The children of the batch and class that were asked for. */
   children: z.array(boardChild),
   /** Children who are rejected, uncollected, in an incident, or out with no handover. */
   attention: z.array(boardChild),
+  /** How many more of them there are than one answer holds. */
+  moreAttention: z.number(),
   /** For the admin alone. */
   earlyRequests: z.array(earlyRequest.extend({ child, askedBy: z.string() })),
 });

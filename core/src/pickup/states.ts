@@ -20,6 +20,7 @@ export const PICKUP_MOVES = {
   reject: { from: ['released', 'verified'], to: 'rejected' },
   requeue: { from: ['rejected'], to: 'released' },
   report: { from: ['waiting', 'released', 'verified', 'rejected'], to: 'incident' },
+  comeBack: { from: ['handed_over'], to: 'waiting' },
   undo: { from: ['handed_over', 'incident'], to: 'released' },
 } as const satisfies Record<string, { from: readonly PickupState[]; to: PickupState }>;
 export type PickupMove = keyof typeof PICKUP_MOVES;
@@ -43,7 +44,7 @@ export type BoardStatus = (typeof BOARD_STATUSES)[number];
 export interface ChildFacts {
   state: PickupState;
   needsGuardian: boolean;
-  /** Marked absent or on leave. */
+  /** Not at school: absent, on leave, or on a day off. */
   away: boolean;
   /** The last thing logged at a gate is an exit. */
   out: boolean;

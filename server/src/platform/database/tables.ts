@@ -2,6 +2,7 @@ import type { AccountTables } from '../../accounts/tables';
 import type { AuditTables } from '../../audit/tables';
 import type { GuardianTables } from '../../guardians/tables';
 import type { PhotoTables } from '../../photos/tables';
+import type { PickupTables } from '../../pickup/tables';
 import type { SchoolTables } from '../../schools/tables';
 import type { StudentTables } from '../../students/tables';
 import type { PlatformTables } from '../tables';
@@ -12,5 +13,6 @@ export type Tables = PlatformTables
   & AuditTables
   & GuardianTables
   & PhotoTables
+  & PickupTables
   & SchoolTables
   & StudentTables;

@@ -3,10 +3,12 @@ import { accounts } from './001-accounts';
 import { schools } from './002-schools';
 import { students } from './003-students';
 import { delivery } from './004-delivery';
+import { pickup } from './008-pickup';
 
 export const migrations: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-schools': schools,
   '003-students': students,
   '004-delivery': delivery,
+  '008-pickup': pickup,
 };
