@@ -8,8 +8,6 @@ export function run(command, args, options = {}) {
   const { status, error } = spawnSync(command, args, {
     cwd: root,
     stdio: 'inherit',
-    // npm and npx are batch files there.
-    shell: process.platform === 'win32',
     ...options,
   });
   if (error) console.error(`${command}: ${error.message}`);

@@ -12,7 +12,7 @@ import type { Backup } from './read';
 export async function restoreBackup(
   db: Db,
   backup: Backup,
-  beforeCommit?: () => void,
+  beforeCommit?: () => Promise<unknown>,
 ): Promise<number> {
   if (!isKnownMigration(backup.migration)) {
     throw new OperatorError('This backup was made by a newer release. Upgrade, then restore it.');
@@ -25,7 +25,7 @@ export async function restoreBackup(
   const count = await db.transaction().execute(async trx => {
     const tables = await listTables(trx);
     const loaded = await withoutLinksOrTriggers(trx, tables, () => load(trx, tables, backup));
-    beforeCommit?.();
+    await beforeCommit?.();
     return loaded;
   });
   await migrate(db);

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { program } from 'commander';
 import manifest from '../../../package.json';
 import { OperatorError } from '../platform/operator-error';
@@ -9,9 +10,36 @@ program
   .version(manifest.version)
   .showHelpAfterError();
 
+program
+  .command('serve')
+  .description('serve the API and the browser preview')
+  .action(async () => (await import('./serve')).serve());
+
+program
+  .command('invite')
+  .description('print a single-use code that creates a school')
+  .action(async () => (await import('./invite')).invite());
+
+program
+  .command('backup <file>')
+  .description('write the whole database and its master key to a new file')
+  .action(async (file: string) => (await import('./backup')).backup(file));
+
+program
+  .command('restore <file>')
+  .description('load a backup into an empty database')
+  .action(async (file: string) => (await import('./restore')).restore(file));
+
+program
+  .command('sms-templates')
+  .description('print every SMS template as JSON, to register with an operator')
+  .action(async () => (await import('./sms-templates')).printSmsTemplates());
+
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  // A system error, such as a full disk or a missing folder, also says enough without a stack.
+  const plain = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+  console.error(plain ? error.message : error);
   process.exitCode = 1;
 }

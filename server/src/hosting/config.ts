@@ -57,6 +57,7 @@ const settings = z
       .string()
       .regex(/^[!-~]+$/, 'must be printable ASCII with no spaces')
       .optional(),
+    SMS_DAILY_CAP: wholeNumber(10_000_000).optional(),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
       .default('warn'),
@@ -101,6 +102,7 @@ export function readConfig(environment: NodeJS.ProcessEnv = process.env) {
     smsGateway: env.SMS_GATEWAY_URL
       ? { url: env.SMS_GATEWAY_URL, token: env.SMS_GATEWAY_TOKEN }
       : undefined,
+    routineSmsDailyCap: env.SMS_DAILY_CAP,
     logLevel: env.LOG_LEVEL,
   };
 }

@@ -7,10 +7,12 @@ const template = fileURLToPath(
   new URL('../../../node_modules/.cache/school-safety/empty-database.tar', import.meta.url),
 );
 
+export const IN_MEMORY = { memory: true, template } as const;
+
 /** An empty, migrated database: in memory, or on the PostgreSQL that TEST_DATABASE_URL names. */
 export async function openTestDatabase(): Promise<Database> {
   const serverUrl = process.env.TEST_DATABASE_URL;
-  if (!serverUrl) return openDatabase({ memory: true, template });
+  if (!serverUrl) return openDatabase(IN_MEMORY);
 
   const { url, drop } = await createThrowawayDatabase(serverUrl);
   const database = await openDatabase({ url });

@@ -1,6 +1,7 @@
 import type { AccountTables } from '../../accounts/tables';
 import type { AuditTables } from '../../audit/tables';
 import type { GuardianTables } from '../../guardians/tables';
+import type { HostingTables } from '../../hosting/tables';
 import type { PhotoTables } from '../../photos/tables';
 import type { PickupTables } from '../../pickup/tables';
 import type { SchoolTables } from '../../schools/tables';
@@ -12,6 +13,7 @@ export type Tables = PlatformTables
   & AccountTables
   & AuditTables
   & GuardianTables
+  & HostingTables
   & PhotoTables
   & PickupTables
   & SchoolTables

@@ -1,4 +1,5 @@
 import type { Migration } from 'kysely';
+import { masterKey } from './000-master-key';
 import { accounts } from './001-accounts';
 import { schools } from './002-schools';
 import { students } from './003-students';
@@ -6,6 +7,7 @@ import { delivery } from './004-delivery';
 import { pickup } from './008-pickup';
 
 export const migrations: Record<string, Migration> = {
+  '000-master-key': masterKey,
   '001-accounts': accounts,
   '002-schools': schools,
   '003-students': students,

@@ -1,0 +1,51 @@
+// npm's `prepare` step. It runs before packing, when installing from a git URL, and also after
+// every install in a checkout, which needs no package. Not `postinstall`, which would also run for
+// whoever installs the package.
+import { existsSync, readFileSync, realpathSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { ensure } from './lib/needs.js';
+import { root, setUp } from './lib/run.js';
+
+const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
+const isCheckoutInstall =
+  !['pack', 'publish'].includes(command) &&
+  process.env.npm_config_global !== 'true' &&
+  realpathSync(project) === realpathSync(root);
+
+if (isCheckoutInstall) {
+  // The patches are for the phone app, whose tools an install with --omit=dev leaves out.
+  if (existsSync(join(root, 'node_modules/patch-package'))) {
+    setUp('Patching dependencies', 'npx', ['--no', '--', 'patch-package', '--error-on-fail']);
+  }
+} else {
+  ensure('preview');
+  await bundleCommand();
+}
+
+async function bundleCommand() {
+  const { build } = await import('esbuild');
+  const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
+  const outdir = join(root, 'dist/server/cli');
+  rmSync(outdir, { recursive: true, force: true });
+  await build({
+    absWorkingDir: root,
+    entryPoints: {
+      main: 'server/src/cli/main.ts',
+      'pglite-worker': 'server/src/platform/database/embedded/pglite-worker.js',
+    },
+    outdir,
+    bundle: true,
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20',
+    // These load native or WebAssembly files from their own folders, so npm installs them.
+    external: Object.keys(dependencies),
+    // The CommonJS libraries in the bundle call `require` for Node's own modules.
+    banner: {
+      js: `import { createRequire as __createRequire } from 'node:module';
+const require = __createRequire(import.meta.url);`,
+    },
+    logLevel: 'warning',
+  });
+}

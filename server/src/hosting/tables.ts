@@ -1,0 +1,3 @@
+export interface HostingTables {
+  masterKeyCheck: { digest: string };
+}
