@@ -4,6 +4,7 @@ import { noticesFeature } from './notices/routes';
 import { photosFeature } from './photos/routes';
 import type { Feature } from './platform/feature';
 import { platformFeature } from './platform/routes';
+import { rosterFeature } from './roster/routes';
 import { schoolsFeature } from './schools/routes';
 import { studentsFeature } from './students/routes';
 
@@ -13,6 +14,7 @@ export const features: Feature[] = [
   schoolsFeature,
   studentsFeature,
   guardiansFeature,
+  rosterFeature,
   photosFeature,
   noticesFeature,
 ];

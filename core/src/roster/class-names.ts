@@ -117,9 +117,6 @@ export function readClassName(text: string, section = '', stream = ''): string |
   return letters.length > 1 || name.length > MAX_CLASS_NAME_LENGTH ? null : name;
 }
 
-/** Equal for every spelling of one class. */
-export const classKey = (name: string): string => (readClassName(name) ?? name).toLowerCase();
-
 const AFTER_CLASS_WORD = new RegExp(`(?:^|[^\\p{L}])(?:${CLASS_WORD})(?!\\p{L})`, 'iu');
 const END_OF_CLASS =
   /\b(?:20\d\d|students?|list|session|year|academic|class teacher|teacher|total|strength|date|roll|register|details|data|boys|girls|room|as on|for)\b|सत्र|छात्र|सूची|के |की |তালিকা|ছাত্র/i;

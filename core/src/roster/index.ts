@@ -1,5 +1,8 @@
+export * from './api';
 export { nameKey } from './cells';
-export { classKey, compareClassNames, readClassName } from './class-names';
+export { compareClassNames, readClassName } from './class-names';
+export * from './matching';
+export * from './plan';
 export * from './problems';
 export * from './read-roster';
 export * from './reading';

@@ -21,6 +21,13 @@ program
   .action(async () => (await import('./invite')).invite());
 
 program
+  .command('roster')
+  .description("work with a school's list of students")
+  .command('check <file>')
+  .description('print how the importer reads a CSV or xlsx file, and change nothing')
+  .action(async (file: string) => (await import('./roster-check')).rosterCheck(file));
+
+program
   .command('backup <file>')
   .description('write the whole database and its master key to a new file')
   .action(async (file: string) => (await import('./backup')).backup(file));

@@ -4,6 +4,7 @@ import type { GuardianTables } from '../../guardians/tables';
 import type { HostingTables } from '../../hosting/tables';
 import type { PhotoTables } from '../../photos/tables';
 import type { PickupTables } from '../../pickup/tables';
+import type { RosterTables } from '../../roster/tables';
 import type { SchoolTables } from '../../schools/tables';
 import type { StudentTables } from '../../students/tables';
 import type { PlatformTables } from '../tables';
@@ -16,5 +17,6 @@ export type Tables = PlatformTables
   & HostingTables
   & PhotoTables
   & PickupTables
+  & RosterTables
   & SchoolTables
   & StudentTables;

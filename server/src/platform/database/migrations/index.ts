@@ -5,6 +5,7 @@ import { schools } from './002-schools';
 import { students } from './003-students';
 import { delivery } from './004-delivery';
 import { pickup } from './008-pickup';
+import { roster } from './009-roster';
 
 export const migrations: Record<string, Migration> = {
   '000-master-key': masterKey,
@@ -13,4 +14,5 @@ export const migrations: Record<string, Migration> = {
   '003-students': students,
   '004-delivery': delivery,
   '008-pickup': pickup,
+  '009-roster': roster,
 };

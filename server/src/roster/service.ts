@@ -1,0 +1,65 @@
+import type { BodyOf } from '@school-safety/core/common';
+import {
+  MAX_PREVIEW_ROWS,
+  type RosterOutcome,
+  type RosterPreview,
+  type StudentPlan,
+  type rosterApi,
+} from '@school-safety/core/roster';
+import { readerOf, type Context } from '../platform/context';
+import type { StaffCaller } from '../platform/http/route';
+import { transact } from '../platform/work';
+import { lockSchool } from '../schools/queries';
+import { planImport } from './planning';
+import { readRosterFile } from './read-file';
+import { writeImport } from './writing';
+
+type Upload = BodyOf<typeof rosterApi.preview>;
+
+const read = ({ file, mapping }: Upload) => readRosterFile(Buffer.from(file, 'base64'), mapping);
+
+const toPreviewRows = (plans: StudentPlan[]) =>
+  plans.slice(0, MAX_PREVIEW_ROWS).map(({ values, changes }) => ({ ...values, changes }));
+
+export async function previewImport(
+  ctx: Context,
+  caller: StaffCaller,
+  upload: Upload,
+): Promise<RosterPreview> {
+  const reading = await read(upload);
+  const { students, problems, outcome } = await planImport(readerOf(ctx), caller.staff, reading);
+  const differing = students.filter(plan => plan.changes.length > 0);
+  return {
+    ...outcome,
+    columns: reading.columns,
+    notes: reading.notes,
+    problemCount: problems.length,
+    problems: problems.slice(0, MAX_PREVIEW_ROWS),
+    additions: toPreviewRows(students.filter(plan => !plan.known)),
+    differenceCount: differing.length,
+    differences: toPreviewRows(differing),
+  };
+}
+
+export async function importRoster(
+  ctx: Context,
+  caller: StaffCaller,
+  upload: Upload,
+): Promise<RosterOutcome> {
+  const reading = await read(upload);
+  return transact(ctx, async work => {
+    const { schoolId } = caller.staff;
+    await lockSchool(work.db, schoolId);
+    // No removal or block may slip in between the plan and its writing.
+    await work.db
+      .selectFrom('students')
+      .select('id')
+      .where('schoolId', '=', schoolId)
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .execute();
+    const plan = await planImport(work, caller.staff, reading);
+    await writeImport(work, caller, plan);
+    return plan.outcome;
+  });
+}
