@@ -1,4 +1,12 @@
 import type { AccountTables } from '../../accounts/tables';
+import type { AlertTables } from '../../alerts/tables';
+import type { ContactTables } from '../../contacts/tables';
+import type { JourneyTables } from '../../journeys/tables';
+import type { LocationTables } from '../../locations/tables';
+import type { MessageTables } from '../../messages/tables';
+import type { PlaceTables } from '../../places/tables';
+import type { VisitorTables } from '../../visitors/tables';
+import type { VolunteerTables } from '../../volunteers/tables';
 import type { AuditTables } from '../../audit/tables';
 import type { GuardianTables } from '../../guardians/tables';
 import type { HostingTables } from '../../hosting/tables';
@@ -12,6 +20,14 @@ import type { PlatformTables } from '../tables';
 // prettier-ignore
 export type Tables = PlatformTables
   & AccountTables
+  & AlertTables
+  & ContactTables
+  & JourneyTables
+  & LocationTables
+  & MessageTables
+  & PlaceTables
+  & VisitorTables
+  & VolunteerTables
   & AuditTables
   & GuardianTables
   & HostingTables

@@ -6,6 +6,7 @@ import { students } from './003-students';
 import { delivery } from './004-delivery';
 import { pickup } from './008-pickup';
 import { roster } from './009-roster';
+import { safety } from './007-safety';
 
 export const migrations: Record<string, Migration> = {
   '000-master-key': masterKey,
@@ -15,4 +16,5 @@ export const migrations: Record<string, Migration> = {
   '004-delivery': delivery,
   '008-pickup': pickup,
   '009-roster': roster,
+  '007-safety': safety,
 };
