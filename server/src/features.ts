@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/routes';
+import { attendanceFeature } from './attendance/routes';
 import { guardiansFeature } from './guardians/routes';
 import { noticesFeature } from './notices/routes';
 import { photosFeature } from './photos/routes';
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   studentsFeature,
   guardiansFeature,
   rosterFeature,
+  attendanceFeature,
   photosFeature,
   noticesFeature,
 ];

@@ -1,4 +1,5 @@
 import { MINUTE, after, instantOf, weekdayOf } from '../common';
+import { isOnRoll, type TimeAtSchool } from '../students';
 
 export const LATE_AFTER = 15 * MINUTE;
 export const ABSENT_AFTER = 60 * MINUTE;
@@ -100,18 +101,10 @@ export function deadlinesOf(plan: DayPlan, timeZone: string): Deadlines {
 export const directionAt = (plan: DayPlan, timeZone: string, at: Date): Direction =>
   at < deadlinesOf(plan, timeZone).departuresAt ? 'entry' : 'exit';
 
-export interface Enrolment {
-  admittedOn: string;
-  /** The first day on which the student no longer attends. */
-  withdrawnOn: string | null;
+export interface Enrolment extends TimeAtSchool {
   /** When the guardians' numbers were confirmed; null until then. */
   liveSince: Date | null;
 }
-
-export const isOnRoll = (
-  { admittedOn, withdrawnOn }: Pick<Enrolment, 'admittedOn' | 'withdrawnOn'>,
-  day: string,
-): boolean => admittedOn <= day && (withdrawnOn === null || day < withdrawnOn);
 
 /** What the calendar asks of one student on one day. */
 export interface DayTerms {

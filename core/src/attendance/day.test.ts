@@ -62,6 +62,18 @@ describe('a derived day', () => {
     );
   });
 
+  it('takes back the repeats of an undone scan, but not a later scan or another gate', () => {
+    const wrong = event('entry', '07:50:00');
+    const undone = [
+      wrong,
+      event('entry', '07:50:05'),
+      event('undo', '07:50:20', { undoes: wrong.clientId }),
+    ];
+    expect(dayOf(...undone).passages).toEqual([]);
+    expect(dayOf(...undone, event('entry', '07:50:30')).entryAt).toEqual(at('07:50:30'));
+    expect(dayOf(...undone, event('entry', '07:50:10', { gateId: 'side' })).status).toBe('present');
+  });
+
   it('is late only after fifteen minutes, and absent from the cut-off', () => {
     expect(dayOf(event('entry', '08:15:00')).status).toBe('present');
     expect(dayOf(event('entry', '08:15:01')).status).toBe('late');

@@ -37,6 +37,7 @@ export interface DayEvent {
   type: EventType;
   source: EventSource;
   at: Date;
+  gateId: string | null;
   /** The guard was asked, and chose this direction. */
   confirmed: boolean;
   /** The clientId of the event that an undo takes back. */
@@ -51,6 +52,8 @@ export interface StudentDay<E extends DayEvent = DayEvent> {
   /** The last exit, unless the student came back. */
   exitAt: Date | null;
   handedOver: boolean;
+  /** The events that no undo took back, in order. */
+  standing: E[];
   /** The entries and exits that count, in order. */
   passages: E[];
   /** The mark that decides the status. */
@@ -73,14 +76,29 @@ function inOrder(one: DayEvent, other: DayEvent): number {
   return one.at.getTime() - other.at.getTime() || Number(first > second) - Number(first < second);
 }
 
-/** The events that no undo took back, in the order in which they happened. */
-export function standingEvents<E extends DayEvent>(events: readonly E[]): E[] {
-  const undone = new Set(events.map(event => event.undoes));
-  return events.filter(event => event.type !== 'undo' && !undone.has(event.clientId)).sort(inOrder);
-}
-
 export const withinRepeatWindow = (one: Date, other: Date): boolean =>
   Math.abs(one.getTime() - other.getTime()) < REPEAT_WINDOW;
+
+// A child who was wrongly matched and stood there was often matched again. Those repeats go with
+// the scan, or the next of them would take its place.
+function isTakenBack(event: DayEvent, undo: DayEvent, target: DayEvent): boolean {
+  const isRepeatOfIt =
+    isScan(event) &&
+    event.gateId === target.gateId &&
+    event.at >= target.at &&
+    event.at < undo.at &&
+    withinRepeatWindow(event.at, target.at);
+  return event === target || (isScan(target) && isRepeatOfIt);
+}
+
+function standingEvents<E extends DayEvent>(events: readonly E[]): E[] {
+  let standing = events.filter(event => event.type !== 'undo');
+  for (const undo of events.filter(event => event.type === 'undo')) {
+    const target = events.find(event => event.clientId === undo.undoes);
+    standing = standing.filter(event => !target || !isTakenBack(event, undo, target));
+  }
+  return standing.sort(inOrder);
+}
 
 function isRepeat({ passages }: Pick<StudentDay, 'passages'>, at: Date): boolean {
   const last = passages[passages.length - 1];
@@ -157,10 +175,11 @@ export function deriveDay<E extends DayEvent>(
     entryAt: null,
     exitAt: null,
     handedOver: false,
+    standing: standingEvents(events),
     passages: [],
     mark: null,
   };
-  for (const event of standingEvents(events)) {
+  for (const event of day.standing) {
     (isPassage(event) ? pass : applyMark)(day, event);
   }
   return { ...day, status: statusOf(day, terms, now) };

@@ -4,6 +4,7 @@ import { DIRECTIONS } from './calendar';
 import { QUESTIONS, SCAN_SOURCES } from './day';
 
 export const MAX_EVENTS_PER_BATCH = 500;
+export const MAX_EVENTS_PER_STUDENT_DAY = 100;
 export const MAX_EVENT_AGE = 30 * DAY;
 export const MAX_EVENT_LEAD = 5 * MINUTE;
 
@@ -23,7 +24,7 @@ export const gateScan = z.object({
 });
 export type GateScan = z.infer<typeof gateScan>;
 
-/** Takes back a scan. It may be queued like one, and may even arrive first. */
+/** Takes back a scan of the same day. It may be queued like one, and may even arrive first. */
 export const gateUndo = z.object({
   clientId,
   studentId: id,
@@ -45,6 +46,7 @@ export const REJECTIONS = [
   'not_on_roll',
   'in_future',
   'too_old',
+  'too_many',
 ] as const;
 export type Rejection = (typeof REJECTIONS)[number];
 

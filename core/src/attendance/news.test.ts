@@ -16,6 +16,7 @@ it.each([
   ['a whole day at once', [], [entered, left], ['passed', 'passed']],
   ['an undo', [entered], [undo(entered)], ['withdrawn']],
   ['a scan undone before it synced', [], [entered, undo(entered)], []],
+  ['a handover that syncs after the exit', [entered, left], [handover('13:50')], []],
   ['a handover', [entered], [handover('14:00')], []],
   ['a roll call', [], [rollCall('present', '08:05')], ['marked_present']],
   ['an exception against the gate', [entered], [exception('absent', '10:00')], ['marked_away']],

@@ -28,7 +28,10 @@ function unmatched<E extends DayEvent>(events: E[], others: E[]): E[] {
     });
 }
 
-function passageNews<E extends DayEvent>(before: E[], after: E[]): News<E>[] {
+function passageNews<E extends DayEvent>(
+  { passages: before }: StudentDay<E>,
+  { passages: after, standing }: StudentDay<E>,
+): News<E>[] {
   // Whoever records a handover also tells of it, and of its undoing.
   const told = (event: E) => event.source !== 'handover';
   const gone = unmatched(before, after).filter(told);
@@ -42,11 +45,14 @@ function passageNews<E extends DayEvent>(before: E[], after: E[]): News<E>[] {
         ? { kind: 'retimed', direction, event, was: replaced.at }
         : { kind: 'passed', direction, event };
     });
-  const withdrawn = gone.map((event): News<E> => ({
-    kind: 'withdrawn',
-    direction: directionOf(event),
-    event,
-  }));
+  // A passage that merely stopped counting was still a true sighting of the child.
+  const withdrawn = gone
+    .filter(event => !standing.includes(event))
+    .map((event): News<E> => ({
+      kind: 'withdrawn',
+      direction: directionOf(event),
+      event,
+    }));
   return [...withdrawn, ...fresh];
 }
 
@@ -54,7 +60,7 @@ export function newsBetween<E extends DayEvent>(
   before: StudentDay<E>,
   after: StudentDay<E>,
 ): News<E>[] {
-  const news = passageNews(before.passages, after.passages);
+  const news = passageNews(before, after);
   const { mark } = after;
   if (news.length > 0 || !mark) {
     return news;

@@ -10,6 +10,7 @@ export const event = (type: EventType, time: string, more: Partial<DayEvent> = {
   type,
   source: 'face',
   at: at(time),
+  gateId: 'main',
   confirmed: false,
   undoes: null,
   ...more,

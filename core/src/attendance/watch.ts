@@ -1,8 +1,9 @@
-import { MINUTE } from '../common';
+import { DAY, MINUTE } from '../common';
 
 /** How long before the cut-off the admin is warned. */
 export const WARNING_LEAD = 15 * MINUTE;
 export const GATE_SILENT_AFTER = 10 * MINUTE;
+const GATE_DISUSED_AFTER = 7 * DAY;
 
 /** Taken as the usual turnout of a school that has no history yet. */
 const DEFAULT_TURNOUT = 0.9;
@@ -15,6 +16,8 @@ export function fewArrived(arrived: number, awaited: number, usualTurnout: numbe
   return arrived < usual * UNUSUAL_SHARE && usual - arrived >= MIN_SHORTFALL;
 }
 
-/** A gate that has never been used is not silent: no scans can be waiting there. */
-export const isSilent = (lastContactAt: Date | null, now: Date): boolean =>
-  lastContactAt !== null && now.getTime() - lastContactAt.getTime() > GATE_SILENT_AFTER;
+/** A gate that is out of use is not silent: no scans are waiting there. */
+export function isSilent(lastContactAt: Date | null, now: Date): boolean {
+  const quietFor = now.getTime() - (lastContactAt?.getTime() ?? 0);
+  return quietFor > GATE_SILENT_AFTER && quietFor < GATE_DISUSED_AFTER;
+}

@@ -36,6 +36,13 @@ export const AUDIT_ACTIONS = [
   'pickup.incident',
   'pickup.left_unverified',
   'pickup.undone',
+  'attendance.scan_undone',
+  'attendance.exception',
+  'attendance.roll_call',
+  'attendance.notices_held',
+  'attendance.notices_released',
+  'calendar.added',
+  'calendar.removed',
 ] as const;
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

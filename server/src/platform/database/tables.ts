@@ -7,6 +7,7 @@ import type { MessageTables } from '../../messages/tables';
 import type { PlaceTables } from '../../places/tables';
 import type { VisitorTables } from '../../visitors/tables';
 import type { VolunteerTables } from '../../volunteers/tables';
+import type { AttendanceTables } from '../../attendance/tables';
 import type { AuditTables } from '../../audit/tables';
 import type { GuardianTables } from '../../guardians/tables';
 import type { HostingTables } from '../../hosting/tables';
@@ -28,6 +29,7 @@ export type Tables = PlatformTables
   & PlaceTables
   & VisitorTables
   & VolunteerTables
+  & AttendanceTables
   & AuditTables
   & GuardianTables
   & HostingTables

@@ -7,6 +7,7 @@ import { delivery } from './004-delivery';
 import { pickup } from './008-pickup';
 import { roster } from './009-roster';
 import { safety } from './007-safety';
+import { attendance } from './005-attendance';
 
 export const migrations: Record<string, Migration> = {
   '000-master-key': masterKey,
@@ -17,4 +18,5 @@ export const migrations: Record<string, Migration> = {
   '008-pickup': pickup,
   '009-roster': roster,
   '007-safety': safety,
+  '005-attendance': attendance,
 };

@@ -1,0 +1,5 @@
+export { loadCalendar } from './calendar-queries';
+export { recordGateEvents } from './gate-events';
+export { confirmPresent, logHandoverExits, undoHandoverExit } from './handovers';
+export { lockStudents } from './ledger-queries';
+export { logFilters } from './log-filters';
