@@ -4,6 +4,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
   testTimeout: 120_000,
   moduleNameMapper: {
+    '\\.tflite$': '<rootDir>/app.json',
     '^lucide-react-native/(icons/.+)$':
       '<rootDir>/../node_modules/lucide-react-native/dist/cjs/$1.js',
   },

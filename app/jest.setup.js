@@ -25,3 +25,22 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: jest.fn(async ({ service }) => vault.delete(service)),
   };
 });
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: jest.fn(async () => ({})) }));
+jest.mock('react-native-nitro-image', () => ({ Images: { loadFromRawPixelData: jest.fn() } }));
+jest.mock('react-native-vision-camera', () => {
+  const device = { id: 'back' };
+  return {
+    Camera: 'Camera',
+    CommonResolutions: { HD_4_3: { width: 768, height: 1024 } },
+    HybridFrameConverter: { convertFrameToImage: jest.fn() },
+    useCameraDevice: jest.fn(() => device),
+    useCameraDevices: jest.fn(() => [device]),
+    useFrameOutput: jest.fn(options => options),
+    usePhotoOutput: jest.fn(options => options),
+  };
+});
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({
+  useBarcodeScannerOutput: jest.fn(options => options),
+}));
+jest.mock('react-native-vision-camera-face-detector', () => ({ useFaceDetector: jest.fn() }));

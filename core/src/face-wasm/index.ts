@@ -4,7 +4,7 @@ import { detectFaces } from './detector';
 import { findMarks } from './landmarks';
 import { compileModel } from './runtime';
 
-export { compileModel };
+export { compileModel, reportRuntimeErrors } from './runtime';
 
 export interface FaceModelFiles {
   detector: Uint8Array;

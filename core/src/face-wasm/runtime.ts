@@ -1,5 +1,14 @@
 import { Environment, loadAndCompile, Tensor } from '@litertjs/core';
 
+declare const console: { error(line: string): void };
+
+/** LiteRT writes its routine notes to the error stream too. */
+export function reportRuntimeErrors(line: string): void {
+  if (!/^(INFO|WARNING):/.test(line)) {
+    console.error(line);
+  }
+}
+
 export type RunModel = (input: Float32Array) => Promise<Float32Array[]>;
 
 /** Prepares a `.tflite` of one input. The host has loaded LiteRT's WebAssembly beforehand. */

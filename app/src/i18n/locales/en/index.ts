@@ -1,2 +1,3 @@
 export { default as common } from './common.json';
 export { default as account } from './account.json';
+export { default as camera } from './camera.json';

@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  useCameraDevice,
+  useCameraDevices,
+  type CameraOutput,
+} from 'react-native-vision-camera';
+import type { FeedProps } from '../../../services/camera/camera-types';
+
+interface ViewfinderProps extends FeedProps {
+  output: CameraOutput;
+  onStarted?: () => void;
+}
+
+// The list of cameras is empty both while it loads and on a device without one.
+const DEVICE_WAIT_MS = 5000;
+
+export function Viewfinder({ facing, active, output, onStarted, onProblem }: ViewfinderProps) {
+  const [anyDevice] = useCameraDevices();
+  const device = useCameraDevice(facing) ?? anyDevice;
+
+  useEffect(() => {
+    const timer = device ? undefined : setTimeout(() => onProblem('no_camera'), DEVICE_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [device, onProblem]);
+
+  return (
+    device && (
+      <Camera
+        style={StyleSheet.absoluteFill}
+        device={device}
+        isActive={active}
+        outputs={[output]}
+        mirrorMode="off"
+        resizeMode="cover"
+        onStarted={onStarted}
+        onError={() => onProblem('failed')}
+      />
+    )
+  );
+}
