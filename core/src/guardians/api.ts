@@ -47,6 +47,8 @@ export type CustodyBlock = z.infer<typeof custodyBlock>;
 export const pickupList = z.object({
   studentName: z.string(),
   today: day,
+  /** The reader's tie to the child, which decides what they may change. */
+  seenAs: z.enum(['admin', 'guardian', 'teacher']),
   people: z.array(guardianship),
   /** Empty except for the admin. */
   blocks: z.array(custodyBlock),

@@ -7,7 +7,7 @@ import type { SendNotice } from '../platform/push/define-notice';
 import { notFound } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
 import { openGatesOf } from '../schools/queries';
-import { lockStudent, studentFor, type AccessedStudent, type Tie } from '../students/access';
+import { lockStudent, studentFor, type AccessedStudent } from '../students/access';
 import { primaryChanged } from './notices';
 import { settlePrimary } from './primary';
 import { guardiansOf, listedFor, type Listed } from './queries';
@@ -45,7 +45,7 @@ async function officeView(db: Db, { id: studentId, schoolId }: AccessedStudent) 
 export async function readList(
   { db }: Reader,
   caller: Caller,
-  student: AccessedStudent,
+  student: AccessedStudent & Pick<PickupList, 'seenAs'>,
 ): Promise<PickupList> {
   const people = (await listedFor(db, student.id)).map(person => ({
     ...person,
@@ -56,7 +56,8 @@ export async function readList(
   }));
   const office =
     student.seenAs === 'admin' ? await officeView(db, student) : { blocks: [], gatesBehind: [] };
-  return { studentName: student.name, today: student.today, people, ...office };
+  const { name: studentName, today, seenAs } = student;
+  return { studentName, today, seenAs, people, ...office };
 }
 
 export interface ListChange {
@@ -71,7 +72,7 @@ export const changeList = (
   ctx: Context,
   caller: Caller,
   studentId: string,
-  allowed: readonly Tie[],
+  allowed: readonly PickupList['seenAs'][],
   change: (change: ListChange) => Promise<unknown>,
 ): Promise<PickupList> =>
   transact(ctx, async work => {
@@ -111,7 +112,7 @@ export async function changeListed(
   ctx: Context,
   caller: Caller,
   guardianshipId: string,
-  allowed: readonly Tie[],
+  allowed: readonly PickupList['seenAs'][],
   change: (change: ListChange, person: Listed) => Promise<unknown>,
 ): Promise<PickupList> {
   const { studentId } = await ctx.db

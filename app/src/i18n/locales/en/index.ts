@@ -1,3 +1,4 @@
 export { default as common } from './common.json';
 export { default as account } from './account.json';
 export { default as camera } from './camera.json';
+export { default as people } from './people.json';
