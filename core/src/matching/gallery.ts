@@ -12,7 +12,9 @@ export interface Candidate {
   score: number;
 }
 
-const LANES = 4;
+const LANES = 8;
+// A constant of this module, which the compiler can fold into the loop.
+const WIDTH = FACE_VECTOR_LENGTH;
 
 /** The templates that a face is tried against, packed for an exact scan. */
 export class Gallery {
@@ -23,9 +25,9 @@ export class Gallery {
   constructor(templates: readonly Template[]) {
     const padded = Math.ceil(templates.length / LANES) * LANES;
     this.ownerIds = templates.map(template => template.ownerId);
-    this.rows = new Float32Array(padded * FACE_VECTOR_LENGTH);
+    this.rows = new Float32Array(padded * WIDTH);
     this.scores = new Float64Array(padded);
-    templates.forEach(({ vector }, row) => this.rows.set(vector, row * FACE_VECTOR_LENGTH));
+    templates.forEach(({ vector }, row) => this.rows.set(vector, row * WIDTH));
   }
 
   get size(): number {
@@ -33,7 +35,7 @@ export class Gallery {
   }
 
   vectorAt(row: number): Float32Array {
-    return this.rows.subarray(row * FACE_VECTOR_LENGTH, (row + 1) * FACE_VECTOR_LENGTH);
+    return this.rows.subarray(row * WIDTH, (row + 1) * WIDTH);
   }
 
   /** The people most like a face, best first, leaving out `exceptOwnerId`. */
@@ -55,24 +57,35 @@ export class Gallery {
   }
 }
 
-// Four rows share each read of the probe, and their sums do not wait on one another.
+// Eight rows share each read of the probe, and their sums do not wait on one another.
 function scoreRows(rows: Float32Array, probe: Float64Array, scores: Float64Array): void {
-  const width = FACE_VECTOR_LENGTH;
   for (let row = 0; row < scores.length; row += LANES) {
     let a = 0;
     let b = 0;
     let c = 0;
     let d = 0;
-    for (let i = 0, at = row * width; i < width; i++, at++) {
+    let e = 0;
+    let f = 0;
+    let g = 0;
+    let h = 0;
+    for (let i = 0, at = row * WIDTH; i < WIDTH; i++, at++) {
       const x = probe[i] as number;
       a += x * (rows[at] as number);
-      b += x * (rows[at + width] as number);
-      c += x * (rows[at + 2 * width] as number);
-      d += x * (rows[at + 3 * width] as number);
+      b += x * (rows[at + WIDTH] as number);
+      c += x * (rows[at + 2 * WIDTH] as number);
+      d += x * (rows[at + 3 * WIDTH] as number);
+      e += x * (rows[at + 4 * WIDTH] as number);
+      f += x * (rows[at + 5 * WIDTH] as number);
+      g += x * (rows[at + 6 * WIDTH] as number);
+      h += x * (rows[at + 7 * WIDTH] as number);
     }
     scores[row] = a;
     scores[row + 1] = b;
     scores[row + 2] = c;
     scores[row + 3] = d;
+    scores[row + 4] = e;
+    scores[row + 5] = f;
+    scores[row + 6] = g;
+    scores[row + 7] = h;
   }
 }
