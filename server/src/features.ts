@@ -1,5 +1,6 @@
 import { accountsFeature } from './accounts/routes';
 import { attendanceFeature } from './attendance/routes';
+import { facesFeature } from './faces/routes';
 import { guardiansFeature } from './guardians/routes';
 import { noticesFeature } from './notices/routes';
 import { photosFeature } from './photos/routes';
@@ -17,6 +18,7 @@ export const features: Feature[] = [
   guardiansFeature,
   rosterFeature,
   attendanceFeature,
+  facesFeature,
   photosFeature,
   noticesFeature,
 ];

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { endpoint, id, instant, photoUpload } from '../common';
 import { faceModelId, faceVector } from '../face';
+import { FACE_STATUSES } from '../students';
 import { ENROLMENT_PHOTOS } from './enrolment';
-import { FACE_STATUSES, gateStudent } from './gate-api';
+import { gateStudent } from './gate-api';
 
 /** Raise this whenever the wording of the app's consent notices changes. */
 export const CONSENT_NOTICE_VERSION = 1;

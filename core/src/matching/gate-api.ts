@@ -2,11 +2,8 @@ import { z } from 'zod';
 import { DIRECTIONS, calendarApi, eventResult } from '../attendance';
 import { clientId, done, endpoint, id, instant, photoUrl } from '../common';
 import { faceSample } from '../face';
+import { FACE_STATUSES } from '../students';
 import { DOUBTS } from './match-rule';
-
-/** none: no consent. pending: consent, but no face yet. */
-export const FACE_STATUSES = ['none', 'pending', 'enrolled'] as const;
-export type FaceStatus = (typeof FACE_STATUSES)[number];
 
 export const gateStudent = z.object({
   id,
@@ -60,6 +57,7 @@ export const gateApi = {
     method: 'GET',
     path: '/gate/roster',
     summary: 'Read the students on the roll, for the manual pick and for working offline',
+    query: z.object({ classId: id.optional() }),
     response: gateRoster,
   }),
   heartbeat: endpoint({

@@ -9,6 +9,7 @@ import type { VisitorTables } from '../../visitors/tables';
 import type { VolunteerTables } from '../../volunteers/tables';
 import type { AttendanceTables } from '../../attendance/tables';
 import type { AuditTables } from '../../audit/tables';
+import type { FaceTables } from '../../faces/tables';
 import type { GuardianTables } from '../../guardians/tables';
 import type { HostingTables } from '../../hosting/tables';
 import type { PhotoTables } from '../../photos/tables';
@@ -31,6 +32,7 @@ export type Tables = PlatformTables
   & VolunteerTables
   & AttendanceTables
   & AuditTables
+  & FaceTables
   & GuardianTables
   & HostingTables
   & PhotoTables

@@ -8,6 +8,7 @@ import { pickup } from './008-pickup';
 import { roster } from './009-roster';
 import { safety } from './007-safety';
 import { attendance } from './005-attendance';
+import { faces } from './006-faces';
 
 export const migrations: Record<string, Migration> = {
   '000-master-key': masterKey,
@@ -19,4 +20,5 @@ export const migrations: Record<string, Migration> = {
   '009-roster': roster,
   '007-safety': safety,
   '005-attendance': attendance,
+  '006-faces': faces,
 };

@@ -1,5 +1,5 @@
-import { FACE_VECTOR_LENGTH } from '../face';
-import { dot, toUnit } from './vectors';
+import { FACE_VECTOR_LENGTH } from '../../face';
+import { dot, toUnit } from '../vectors';
 
 /** A repeatable direction for tests of the rules; different seeds are all but unrelated. */
 export function madeUpFace(seed: number): number[] {

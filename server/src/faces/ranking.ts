@@ -1,0 +1,64 @@
+import { dayOf } from '@school-safety/core/common';
+import {
+  DEFAULT_MATCH_THRESHOLD,
+  SHORTLIST_SIZE,
+  type Candidate,
+  type GateStudent,
+} from '@school-safety/core/matching';
+import { hasLeft, isOnRoll } from '@school-safety/core/students';
+import type { Context } from '../platform/context';
+import type { Employment } from '../platform/http/route';
+import { anyOf } from '../platform/sql';
+import { nearestIn } from './face-index';
+import { gateStudentsOf, toGateStudent } from './queries';
+import { facesVersion, studentIndex } from './student-index';
+
+export interface RankedStudent extends Candidate {
+  twin: boolean;
+  /** Null once the student has left or consent is withdrawn: such a face is never named. */
+  student: GateStudent | null;
+  onRoll: boolean;
+}
+
+const readCandidates = ({ db }: Context, schoolId: string, candidates: Candidate[]) =>
+  gateStudentsOf(db, schoolId)
+    .innerJoin('schools', 'schools.id', 'students.schoolId')
+    .innerJoin('faceSets', 'faceSets.schoolId', 'students.schoolId')
+    .leftJoin('faceTwins', 'faceTwins.studentId', 'students.id')
+    .select(['admittedOn', 'withdrawnOn', 'faceTwins.source as twinSource'])
+    .select(['matchThreshold', 'version'])
+    .where('students.id', '=', anyOf(candidates.map(({ ownerId }) => ownerId)))
+    .execute();
+
+/**
+ * The school's students most like a face, best first. The one query that names them also shows
+ * whether the index was current, and the match is made again if it was not.
+ */
+export async function rankStudents(
+  ctx: Context,
+  { schoolId, timeZone }: Employment,
+  face: Parameters<typeof nearestIn>[1],
+  exceptStudentId?: string,
+): Promise<{ threshold: number; ranking: RankedStudent[] }> {
+  async function attempt(version?: number) {
+    const index = await studentIndex(ctx, schoolId, version);
+    const candidates = nearestIn(index, face, SHORTLIST_SIZE, exceptStudentId);
+    return { index, candidates, rows: await readCandidates(ctx, schoolId, candidates) };
+  }
+  const first = await attempt();
+  const version = first.rows[0]?.version ?? (await facesVersion(ctx.db, schoolId));
+  const { candidates, rows } = first.index.version < version ? await attempt(version) : first;
+
+  const today = dayOf(ctx.clock.now(), timeZone);
+  const ranking = candidates.map(candidate => {
+    const row = rows.find(({ id }) => id === candidate.ownerId);
+    const named = row?.faceStatus === 'enrolled' && !hasLeft(row, today);
+    return {
+      ...candidate,
+      twin: Boolean(row?.twinSource),
+      student: named ? toGateStudent(row) : null,
+      onRoll: named && isOnRoll(row, today),
+    };
+  });
+  return { threshold: rows[0]?.matchThreshold ?? DEFAULT_MATCH_THRESHOLD, ranking };
+}
