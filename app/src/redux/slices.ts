@@ -1,2 +1,4 @@
 export { preferences } from './preferences-slice';
 export { session } from './session-slice';
+export { gate } from './gate-slice';
+export { sync } from './sync-slice';

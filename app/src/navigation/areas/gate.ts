@@ -1,3 +1,4 @@
+import { SyncTask } from '../../components/sync/SyncTask';
 import type { Area } from '../area';
 
 export type GateRoutes = {
@@ -7,4 +8,5 @@ export type GateRoutes = {
 
 export const gateArea: Area = {
   screens: {},
+  backgroundTasks: [SyncTask],
 };

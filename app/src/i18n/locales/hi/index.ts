@@ -2,3 +2,4 @@ export { default as common } from './common.json';
 export { default as account } from './account.json';
 export { default as camera } from './camera.json';
 export { default as people } from './people.json';
+export { default as gate } from './gate.json';

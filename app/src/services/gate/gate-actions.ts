@@ -1,0 +1,109 @@
+import { attendanceApi, withinRepeatWindow, type Direction } from '@school-safety/core/attendance';
+import type { FaceSample } from '@school-safety/core/face';
+import { gateApi, type Doubt, type GateStudent, type Likeness } from '@school-safety/core/matching';
+import { passingsNoted } from '../../redux/gate-slice';
+import type { AppThunk } from '../../redux/store';
+import { newClientId } from '../../utils/client-id';
+import { callApi } from '../api';
+import { online } from '../network/connection';
+import { enqueue } from '../sync';
+import { serverNow } from '../time/server-clock';
+import { signalDoubt, signalPassings } from './gate-signals';
+import { atTheGate, slowLink } from './link-quality';
+import type { Passing } from './passing';
+
+/** Where the guard stands, and which way children are going. */
+export interface Post {
+  gateId: string;
+  type: Direction;
+}
+
+/** Why the manual pick is open. */
+export interface PickRequest {
+  reason: Doubt | 'no_answer' | 'wrong_match' | 'by_hand';
+  shortlist: Likeness[];
+  /**
+   * The scan that the pick stands in for. The server may have logged one that timed out, and
+   * under the same clientId it takes the pick for a retry.
+   */
+  scan?: { clientId: string; at: string };
+}
+
+const stamp = () => ({ clientId: newClientId(), at: serverNow().toISOString() });
+
+const announce =
+  (passings: Passing[]): AppThunk =>
+  dispatch => {
+    dispatch(passingsNoted(passings));
+    signalPassings(passings);
+  };
+
+/** Matches and logs a face. Answers with the manual pick to open, if one is needed. */
+export const scanFace =
+  (post: Post, sample: FaceSample): AppThunk<Promise<PickRequest | null>> =>
+  async dispatch => {
+    const scan = stamp();
+    const body = { ...post, ...sample, clientId: scan.clientId };
+    const answer = await atTheGate(options => callApi(gateApi.scan, { body }, options)).catch(
+      () => null,
+    );
+    if (!answer?.matched) {
+      signalDoubt();
+      return { reason: answer?.doubt ?? 'no_answer', shortlist: answer?.shortlist ?? [], scan };
+    }
+    const { student, confidence, result, others } = answer;
+    const sent = { ...post, ...scan, studentId: student.id, source: 'face' as const, confidence };
+    dispatch(announce([{ student, scan: sent, result, others }]));
+    return null;
+  };
+
+async function sendAtOnce(scans: Passing['scan'][]) {
+  if (!online.get() || slowLink.get()) {
+    return null;
+  }
+  const body = { events: scans.map(scan => ({ ...scan, canAsk: true })) };
+  return atTheGate(options => callApi(attendanceApi.record, { body }, options)).catch(() => null);
+}
+
+const record =
+  (unsent: Omit<Passing, 'result'>[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    // Read first: a session that ends during the call must not cost the school these scans.
+    const schoolId = getState().session.user?.schoolId;
+    const answer = await sendAtOnce(unsent.map(passing => passing.scan));
+    if (!answer) {
+      const work = unsent.map(({ student, scan }) => ({
+        kind: 'gateEvent' as const,
+        label: student.name,
+        body: scan,
+      }));
+      dispatch(enqueue(work, schoolId));
+    }
+    if (getState().session.user?.schoolId === schoolId) {
+      const resultAt = (index: number) => answer?.results[index] ?? { outcome: 'queued' as const };
+      dispatch(announce(unsent.map((passing, index) => ({ ...passing, result: resultAt(index) }))));
+    }
+  };
+
+export function logByHand(post: Post, students: GateStudent[], standsFor?: PickRequest['scan']) {
+  const recent = standsFor && withinRepeatWindow(new Date(standsFor.at), serverNow());
+  return record(
+    students.map(student => ({
+      student,
+      scan: { ...post, ...(recent ? standsFor : stamp()), studentId: student.id, source: 'manual' },
+    })),
+  );
+}
+
+export const answerQuestion = ({ result: _, ...passing }: Passing, type: Direction) =>
+  record([{ ...passing, scan: { ...passing.scan, type, confirmed: true } }]);
+
+/** Always through the queue, where it follows a scan that is still waiting. */
+export const undoPassing =
+  (passing: Passing): AppThunk =>
+  dispatch => {
+    const { studentId, gateId, clientId: undoes } = passing.scan;
+    const body = { ...stamp(), studentId, gateId, type: 'undo' as const, undoes };
+    dispatch(enqueue([{ kind: 'gateEvent', label: passing.student.name, body }]));
+    dispatch(passingsNoted([{ ...passing, result: { outcome: 'undone', clientId: undoes } }]));
+  };

@@ -1,0 +1,37 @@
+import { SECOND } from '@school-safety/core/common';
+import { gateApi } from '@school-safety/core/matching';
+import { observable } from '../../utils/observable';
+import { callApi, isUnreachable } from '../api';
+
+/** A queue of children cannot wait for the usual ten seconds. */
+const SLOW_CALL = 4 * SECOND;
+const QUICK_CALL = 2 * SECOND;
+
+/** Set by one slow call at the gate, and cleared by a quick heartbeat. */
+export const slowLink = observable(false);
+
+/** Makes a call that a child is waiting on. */
+export async function atTheGate<Answer>(
+  call: (options: { timeout: number }) => Promise<Answer>,
+): Promise<Answer> {
+  try {
+    return await call({ timeout: SLOW_CALL });
+  } catch (error) {
+    if (isUnreachable(error)) {
+      slowLink.set(true);
+    }
+    throw error;
+  }
+}
+
+export async function sendHeartbeat(gateId: string): Promise<void> {
+  const startedAt = Date.now();
+  try {
+    await callApi(gateApi.heartbeat, { params: { gateId } });
+    if (Date.now() - startedAt < QUICK_CALL) {
+      slowLink.set(false);
+    }
+  } catch {
+    // The screen already shows a lost connection, and the next beat tries again.
+  }
+}

@@ -1,0 +1,30 @@
+import type { Direction, EventResult, GateScan } from '@school-safety/core/attendance';
+import type { GateStudent, Likeness } from '@school-safety/core/matching';
+
+/** One child at this phone's gate: what was sent, and what came of it. */
+export interface Passing {
+  student: GateStudent;
+  scan: GateScan & { type: Direction };
+  result: EventResult | { outcome: 'queued' };
+  /** The next likeliest, when a face was matched. */
+  others?: Likeness[];
+  /** The guard has seen the stop and let the exit stand. */
+  stopSeen?: boolean;
+}
+
+export const passingKey = ({ scan }: Passing): string => `${scan.clientId} ${scan.studentId}`;
+
+export const isSamePassing = (one: Passing, other: Passing): boolean =>
+  passingKey(one) === passingKey(other);
+
+/** Without the server's word on a handover, any child who needs a guardian is stopped. */
+export const isStop = ({ student, scan, result }: Passing): boolean =>
+  result.outcome === 'queued'
+    ? scan.type === 'exit' && student.needsGuardian
+    : result.outcome === 'logged' && result.verdict === 'stop';
+
+export const needsGuard = (passing: Passing): boolean =>
+  passing.result.outcome === 'ask' || (isStop(passing) && !passing.stopSeen);
+
+export const canUndo = ({ result }: Passing): boolean =>
+  result.outcome === 'logged' || result.outcome === 'queued';

@@ -1,0 +1,41 @@
+import { attendanceApi, type GateEvent } from '@school-safety/core/attendance';
+import { callApi, type Tag } from '../api';
+
+/** What each kind of queued work holds. */
+interface Bodies {
+  gateEvent: GateEvent;
+}
+
+export type WorkKind = keyof Bodies;
+export type Work = { [Kind in WorkKind]: { kind: Kind; body: Bodies[Kind] } }[WorkKind];
+
+interface Sender<Body> {
+  batchSize: number;
+  invalidates: Tag[];
+  /**
+   * Answers for each body in turn: null if it was accepted, else the key of the sentence that says
+   * why not. It may be called again with the same bodies.
+   */
+  send: (bodies: Body[], signal: AbortSignal) => Promise<(string | null)[]>;
+}
+
+/** In the order of sending: a child's entry goes before their handover. */
+export const SENDERS: { [Kind in WorkKind]: Sender<Bodies[Kind]> } = {
+  gateEvent: {
+    // Under the server's limit, so that a batch gets through a slow link within the timeout.
+    batchSize: 200,
+    invalidates: ['attendance', 'office', 'pickup'],
+    async send(events, signal) {
+      const { results } = await callApi(attendanceApi.record, { body: { events } }, { signal });
+      return results.map(result =>
+        result.outcome === 'rejected' ? `gateRejections.${result.reason}` : null,
+      );
+    },
+  },
+};
+
+export const sendBatch = <Kind extends WorkKind>(
+  kind: Kind,
+  bodies: Bodies[Kind][],
+  signal: AbortSignal,
+) => SENDERS[kind].send(bodies, signal);
