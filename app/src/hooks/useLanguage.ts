@@ -3,9 +3,12 @@ import { useLayoutEffect } from 'react';
 import { deviceLanguage, i18n } from '../i18n';
 import { useAppSelector } from '../redux/hooks';
 
-/** The language chosen on this phone, or else the phone's own. */
+/** The language chosen on this phone, or else the account's, or else the phone's own. */
 export const useLanguage = (): Language =>
-  useAppSelector(state => state.preferences.language) ?? deviceLanguage();
+  useAppSelector(
+    ({ preferences, session: { user } }) =>
+      preferences.language ?? (user?.name ? user.language : null),
+  ) ?? deviceLanguage();
 
 export function useAppliedLanguage(): void {
   const language = useLanguage();

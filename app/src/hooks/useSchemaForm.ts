@@ -17,7 +17,7 @@ export interface FormStatus {
 /** A form checked by one of core's schemas. What `save` throws is shown, and the input stays. */
 export function useSchemaForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
-  defaultValues: DefaultValues<Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
   save: (values: Output) => Promise<unknown> | void,
 ) {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });

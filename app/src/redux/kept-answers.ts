@@ -1,7 +1,6 @@
 import { isFulfilled, type Middleware } from '@reduxjs/toolkit';
 import { DAY } from '@school-safety/core/common';
 import { api } from '../services/api/base-api';
-import { forgetPhotos } from '../services/photos/photo-cache';
 import { deviceStorage } from '../services/storage/device-storage';
 import { signedOut } from './persistence';
 
@@ -21,7 +20,6 @@ export const keepAnswers: Middleware<object, { api: ApiState }> = store => next 
   const result = next(action);
   if (signedOut.match(action)) {
     keptKeys().forEach(key => deviceStorage.remove(key));
-    forgetPhotos();
     store.dispatch(api.util.resetApiState());
   } else if (isFulfilled(action)) {
     const { arg, baseQueryMeta } = action.meta as AnswerMeta;

@@ -25,6 +25,7 @@ import {
   useBinding,
 } from '../../components';
 import { useMe, useSchemaForm } from '../../hooks';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch } from '../../redux/hooks';
 import { useUpdateMeMutation } from '../../services/accounts/accounts-api';
 import { signOut } from '../../services/auth/session';
@@ -46,11 +47,12 @@ export function ProfileSetupScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { roles } = useMe();
+  const language = useLanguage();
   const [updateMe] = useUpdateMeMutation();
   const recorded = USES.find(use => roles.some(role => role === use));
   const form = useSchemaForm(schema, { name: '', use: recorded }, async ({ name, use }) => {
     const worksAtSchool = use === 'staff' || use === 'founder';
-    await updateMe({ body: { name, roles: worksAtSchool ? [] : [use] } }).unwrap();
+    await updateMe({ body: { name, language, roles: worksAtSchool ? [] : [use] } }).unwrap();
     if (worksAtSchool) {
       navigation.navigate(use === 'staff' ? 'JoinSchool' : 'CreateSchool');
     }

@@ -3,3 +3,4 @@ export { default as account } from './account.json';
 export { default as camera } from './camera.json';
 export { default as people } from './people.json';
 export { default as gate } from './gate.json';
+export { default as setup } from './setup.json';

@@ -1,0 +1,43 @@
+import { CommonActions } from '@react-navigation/native';
+import type { NoticeData } from '@school-safety/core/notices';
+import { navigationRef } from '../../navigation/navigation-ref';
+import type { RouteName } from '../../types/navigation';
+
+/** Notices about a student that lead elsewhere than to the child's day; null leads nowhere. */
+const STUDENT_ROUTES: Record<string, RouteName | null> = {
+  pickup_list_changed: 'PickupList',
+  primary_guardian_changed: 'PickupList',
+  guardian_photo_declined: 'PickupList',
+  guardian_photo_proposed: 'StudentProfile',
+  blocked_person_proposed: 'StudentProfile',
+  pickup_list_added: null,
+  pickup_list_removed: null,
+};
+
+type Target = [route: RouteName, params: object];
+
+export function targetOf({
+  kind,
+  alertId,
+  threadId,
+  journeyId,
+  studentId,
+}: NoticeData): Target | null {
+  if (alertId) {
+    return ['Alert', { alertId }];
+  }
+  if (threadId) {
+    return ['Thread', { threadId }];
+  }
+  if (journeyId) {
+    return ['Journey', { journeyId }];
+  }
+  const { [kind]: route = 'ChildView' } = STUDENT_ROUTES;
+  return studentId && route ? [route, { studentId }] : null;
+}
+
+/** Opens what a notice is about, or else the list of notices. */
+export function openNotice(data: NoticeData): void {
+  const [route, params] = targetOf(data) ?? ['Notices', {}];
+  navigationRef.dispatch(CommonActions.navigate(route, params));
+}
