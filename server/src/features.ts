@@ -1,6 +1,13 @@
 import { accountsFeature } from './accounts/routes';
 import { attendanceFeature } from './attendance/routes';
 import { facesFeature } from './faces/routes';
+import { alertsFeature } from './alerts/routes';
+import { contactsFeature } from './contacts/routes';
+import { journeysFeature } from './journeys/routes';
+import { messagesFeature } from './messages/routes';
+import { placesFeature } from './places/routes';
+import { visitorsFeature } from './visitors/routes';
+import { volunteersFeature } from './volunteers/routes';
 import { guardiansFeature } from './guardians/routes';
 import { noticesFeature } from './notices/routes';
 import { photosFeature } from './photos/routes';
@@ -21,4 +28,11 @@ export const features: Feature[] = [
   facesFeature,
   photosFeature,
   noticesFeature,
+  alertsFeature,
+  contactsFeature,
+  journeysFeature,
+  messagesFeature,
+  placesFeature,
+  visitorsFeature,
+  volunteersFeature,
 ];

@@ -1,5 +1,6 @@
-import { commonProblems } from '@school-safety/core/common';
-import type { z } from 'zod';
+import { commonProblems, id, instant } from '@school-safety/core/common';
+import { sql } from 'kysely';
+import { z } from 'zod';
 
 /** Cuts rows, fetched with `limit + 1`, to a page whose cursor holds the last row's sort key. */
 export function toPage<Row, Item>(
@@ -21,4 +22,14 @@ export function readCursor<Key>(cursor: string | undefined, key: z.ZodType<Key>)
   } catch {
     throw commonProblems.invalid_request({ fields: [{ path: 'cursor', message: 'invalid' }] });
   }
+}
+
+const timeAndId = z.tuple([instant, id]);
+
+/** For a list that runs newest first: the rows after a cursor made of `[time, id]`. */
+export function olderThanCursor(cursor: string | undefined, timeColumn: string, idColumn: string) {
+  const key = readCursor(cursor, timeAndId);
+  return key
+    ? sql<boolean>`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) < (${key[0]}, ${key[1]})`
+    : sql<boolean>`true`;
 }

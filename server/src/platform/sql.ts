@@ -1,6 +1,7 @@
 import type { Problem } from '@school-safety/core/common';
 import { commonProblems } from '@school-safety/core/common';
 import { sql, type RawBuilder } from 'kysely';
+import type { Db } from './database';
 
 /** For `.where(column, '=', anyOf(ids))`: one parameter however long, or empty, the list is. */
 export const anyOf = <Value extends string>(values: readonly Value[]): RawBuilder<Value> =>
@@ -24,3 +25,8 @@ export const onViolation =
   (error: { constraint?: string }): never => {
     throw problems[error.constraint ?? '']?.() ?? error;
   };
+
+/** Makes transactions that name the same subject take turns, without locking any row. */
+export async function takeTurns(db: Db, subject: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`.execute(db);
+}

@@ -1,0 +1,95 @@
+import type { RecipientRole } from '@school-safety/core/alerts';
+import type { Language } from '@school-safety/core/common';
+import type { Fix } from '@school-safety/core/geo';
+import { sql } from 'kysely';
+import { RECIPIENT_COLUMNS } from '../accounts/queries';
+import { contactsInForce } from '../contacts/queries';
+import type { Db } from '../platform/database';
+import type { Recipient } from '../platform/push/define-notice';
+import type { Work } from '../platform/work';
+import { volunteersNear } from '../volunteers/queries';
+import { helpWanted, nameInText, placeInText } from './notices';
+
+export interface PersonInDanger {
+  userId: string;
+  name: string | null;
+  phone: string | null;
+}
+
+/** What telling anyone about a personal alert needs to know of it. */
+export interface Emergency {
+  id: string;
+  person: PersonInDanger;
+  schoolId: string | null;
+  textsWithheld: boolean;
+}
+
+export interface Told extends Recipient {
+  role: RecipientRole;
+  distanceMetres?: number;
+}
+
+/** The school's admins and security as they are now, and with `withContacts` the contacts too. */
+export async function circleOf(
+  db: Db,
+  userId: string,
+  schoolId: string | null,
+  withContacts: boolean,
+): Promise<Told[]> {
+  const staff = db
+    .selectFrom('staff')
+    .innerJoin('users', 'users.id', 'staff.userId')
+    .select([...RECIPIENT_COLUMNS, sql<RecipientRole>`'school'`.as('role')])
+    .where('staff.schoolId', '=', schoolId)
+    .where('staff.role', 'in', ['admin', 'security'])
+    .where('staff.userId', '!=', userId);
+  const contacts = contactsInForce(db)
+    .innerJoin('users', 'users.id', 'trustedContacts.contactUserId')
+    .select([...RECIPIENT_COLUMNS, sql<RecipientRole>`'contact'`.as('role')])
+    .where('trustedContacts.userId', '=', userId);
+  const people = await (withContacts ? staff.unionAll(contacts) : staff).execute();
+  const contactIds = new Set(people.filter(one => one.role === 'contact').map(one => one.userId));
+  return people.filter(one => one.role === 'contact' || !contactIds.has(one.userId));
+}
+
+export async function recordTold({ db, now }: Work, alertId: string, people: Told[]) {
+  if (people.length === 0) {
+    return;
+  }
+  const rows = people.map(({ userId, role, distanceMetres }) => ({ userId, role, distanceMetres }));
+  await db
+    .insertInto('alertRecipients')
+    .values(rows.map(row => ({ ...row, alertId, notifiedAt: now })))
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** A recipient without a number gets the notice and no text. */
+export const reachable = ({ textsWithheld }: Emergency, people: Recipient[]): Recipient[] =>
+  textsWithheld ? people.map(person => ({ ...person, phone: null })) : people;
+
+export const about = ({ id }: Emergency) => ({ alertId: id, subject: `alert ${id}` });
+
+export const particularsOf =
+  ({ person }: Emergency, fix: Fix | null, now: Date) =>
+  (language: Language) => ({
+    name: nameInText(person),
+    phone: person.phone ?? '',
+    place: placeInText(fix, now, language),
+  });
+
+/** Sends the request to the nearest volunteers outside the circle, and resolves to them. */
+export async function callVolunteers(
+  work: Work,
+  emergency: Emergency,
+  fix: Fix,
+  circle: Recipient[],
+): Promise<Told[]> {
+  const known = [emergency.person, ...circle].map(({ userId }) => userId);
+  const volunteers = await volunteersNear(work, fix, known);
+  for (const volunteer of volunteers) {
+    const metres = String(volunteer.distanceMetres);
+    helpWanted(work, reachable(emergency, [volunteer]), { metres }, about(emergency));
+  }
+  return volunteers.map(volunteer => ({ ...volunteer, role: 'volunteer' }));
+}
