@@ -11,6 +11,7 @@ import { volunteersFeature } from './volunteers/routes';
 import { guardiansFeature } from './guardians/routes';
 import { noticesFeature } from './notices/routes';
 import { photosFeature } from './photos/routes';
+import { pickupFeature } from './pickup/routes';
 import type { Feature } from './platform/feature';
 import { platformFeature } from './platform/routes';
 import { rosterFeature } from './roster/routes';
@@ -35,4 +36,5 @@ export const features: Feature[] = [
   placesFeature,
   visitorsFeature,
   volunteersFeature,
+  pickupFeature,
 ];

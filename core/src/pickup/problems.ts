@@ -5,6 +5,7 @@ export const pickupProblems = defineProblems({
   child_absent: [409, 'The child is marked absent. Confirm that the child is here.'],
   child_not_released: [409, 'The child is not in the pickup queue.'],
   child_collected: [409, 'The child has already been collected today.'],
+  already_released: [409, 'The child has already been released.'],
   child_needs_guardian: [409, 'This child leaves only with a verified guardian.'],
   no_pickup_today: [409, 'The child has no school today.'],
   pickup_code_unknown: [404, 'No code of this school matches. Check the digits.'],

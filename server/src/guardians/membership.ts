@@ -94,9 +94,11 @@ export async function delist(
 ): Promise<string[]> {
   const { db, now } = work;
   const { id, schoolId, studentId, userId } = person;
+  // Offline handovers are judged by when the right ended, which for the suspended was earlier.
+  const endedAt = person.status === 'suspended' ? person.endedAt : now;
   await db
     .updateTable('guardianships')
-    .set({ status, isPrimary: false, proposedPhotoId: null, endedAt: now })
+    .set({ status, isPrimary: false, proposedPhotoId: null, endedAt })
     .where('id', '=', id)
     .execute();
   // A guard needs the face of a blocked person for as long as the block stands.

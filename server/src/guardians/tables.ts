@@ -25,7 +25,7 @@ export interface GuardianTables {
     addedBy: string | null;
     editedByHand: Generated<boolean>;
     createdAt: Date;
-    /** When it was last removed, blocked or suspended. */
+    /** When it last stopped being active. */
     endedAt: Date | null;
   };
   custodyBlocks: {

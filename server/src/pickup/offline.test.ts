@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { MINUTE } from '@school-safety/core/common';
+import { guardiansApi } from '@school-safety/core/guardians';
+import { pickupApi } from '@school-safety/core/pickup';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { openAfternoon } from '../testing/pickup';
+import { createWorld, type World } from '../testing/world';
+
+let world: World;
+beforeAll(async () => {
+  world = await createWorld();
+});
+afterAll(() => world.close());
+
+const failsWith = (call: Promise<unknown>, code: string) =>
+  expect(call).rejects.toMatchObject({ code });
+
+type Afternoon = Awaited<ReturnType<typeof openAfternoon>>;
+type Driver = Awaited<ReturnType<Afternoon['school']['addCollector']>>;
+
+const block = ({ school, studentId }: Afternoon, { person }: Driver) =>
+  school.admin.call(guardiansApi.block, {
+    params: { studentId },
+    body: { name: 'Ravi', phone: person.phone, reason: 'Court order' },
+  });
+const remove = ({ parent }: Afternoon, { guardianshipId }: Driver) =>
+  parent.call(guardiansApi.remove, { params: { guardianshipId } });
+
+test("a gate's list marks a blocked person, and the admin sees which gates lack it", async () => {
+  const day = await openAfternoon(world);
+  const { admin, gateId } = day.school;
+  await block(day, await day.school.addCollector(day.parent, day.studentId));
+  await remove(day, await day.school.addCollector(day.parent, day.studentId, { name: 'Gone' }));
+  await day.release();
+  await world.advance(MINUTE);
+  const { children } = await day.guard.call(pickupApi.gateList, { params: { gateId } });
+  expect(children).toMatchObject([
+    {
+      state: 'released',
+      people: [
+        { name: 'Neha Sharma', stop: false },
+        { name: 'Ravi Kumar', stop: true },
+      ],
+    },
+  ]);
+  const list = await admin.call(guardiansApi.list, { params: { studentId: day.studentId } });
+  expect(list.gatesBehind).toEqual(['Gate 2']);
+});
+
+test('a rightful handover keeps its time, is marked as offline, and syncs once', async () => {
+  const day = await openAfternoon(world);
+  await day.release();
+  const qr = await day.qrOf();
+  await day.heard();
+  const handover = day.offline({ at: world.at('14:05').toISOString() });
+  world.jumpTo('14:20');
+  const unknown = day.offline({ studentId: randomUUID() });
+  expect(await day.sync([unknown, handover, handover])).toEqual([
+    'invalid',
+    'handed_over',
+    'handed_over',
+  ]);
+  expect(await day.history()).toMatchObject([
+    { kind: 'handed_over', method: 'offline', at: handover.at },
+  ]);
+  expect(await day.parent.takeNotices()).toMatchObject([
+    { body: expect.stringContaining('14:05') },
+  ]);
+  await failsWith(day.verify(qr), 'pickup_code_used');
+});
+
+test.each<[string, (day: Afternoon, driver: Driver) => Promise<unknown>]>([
+  ['removed', (day, driver) => day.release().then(() => remove(day, driver))],
+  ['blocked', (day, driver) => day.release().then(() => block(day, driver))],
+  ['not_released', async () => undefined],
+  [
+    'out_of_date',
+    async (day, { guardianshipId, person }) => {
+      await day.release();
+      const body = {
+        name: 'Ravi',
+        relation: 'driver',
+        phone: person.phone,
+        validFrom: '2027-01-09',
+      };
+      await day.parent.call(guardiansApi.updateCollector, { params: { guardianshipId }, body });
+    },
+  ],
+])('%s makes an incident and an alert, never a handover', async (reason, arrange) => {
+  const day = await openAfternoon(world);
+  const { admin } = day.school;
+  const driver = await day.school.addCollector(day.parent, day.studentId);
+  await arrange(day, driver);
+  const handover = day.offline({ guardianshipId: driver.guardianshipId, adminId: admin.id });
+  expect(await day.sync([handover, handover])).toEqual(['incident', 'incident']);
+  expect(await day.history()).toMatchObject([
+    { kind: 'incident', reason, adminName: 'Asha Admin' },
+  ]);
+  expect(await day.heard(admin)).toEqual(['pickup_incident']);
+  expect(await day.heard()).toContain('pickup_incident');
+  expect((await day.board()).attention).toMatchObject([{ status: 'incident' }]);
+
+  const handoverId = (await day.onBoard())?.handover?.id ?? '';
+  const undo = { params: { handoverId }, body: { reason: 'The child is back' } };
+  await failsWith(day.guard.call(pickupApi.undo, undo), 'forbidden');
+  await admin.call(pickupApi.undo, undo);
+  expect(await day.onBoard()).toMatchObject({ status: 'released' });
+});
+
+test('a child already collected makes an incident, and the first handover stands', async () => {
+  const day = await openAfternoon(world);
+  await day.release();
+  await day.approve(await day.check(await day.qrOf()));
+  expect(await day.sync([day.offline()], await day.school.addStaff('security'))).toEqual([
+    'incident',
+  ]);
+  expect(await day.history()).toMatchObject([{ method: 'qr' }, { reason: 'already_collected' }]);
+  expect(await day.onBoard()).toMatchObject({ status: 'handed_over' });
+});
+
+test('an approval whose answer was lost, repeated offline, is one handover', async () => {
+  const day = await openAfternoon(world);
+  await day.release();
+  await day.approve(await day.check(await day.qrOf()));
+  await world.advance(MINUTE);
+  expect(await day.sync([day.offline()])).toEqual(['handed_over']);
+  expect(await day.history()).toHaveLength(1);
+});
+
+test('a removal made after the child was taken is no incident', async () => {
+  const day = await openAfternoon(world);
+  const driver = await day.school.addCollector(day.parent, day.studentId);
+  await day.release();
+  const handover = day.offline({ guardianshipId: driver.guardianshipId });
+  await world.advance(10 * MINUTE);
+  await remove(day, driver);
+  expect(await day.sync([handover])).toEqual(['handed_over']);
+});
