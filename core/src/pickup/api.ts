@@ -3,7 +3,6 @@ import { clockTime, done, endpoint, id, pageOf, pageQuery, text } from '../commo
 import { faceSample } from '../face';
 import { CODE_LENGTH, isCodeToken, tidyDigits } from './codes';
 import {
-  GUARD_REASONS,
   batchKey,
   board,
   earlyRequest,
@@ -11,6 +10,7 @@ import {
   handedOver,
   idDocument,
   offlineHandover,
+  offlineRefusal,
   offlineResult,
   ownPickup,
   pickupCheck,
@@ -18,6 +18,7 @@ import {
   pickupEvent,
   pickupReason,
   refusal,
+  rejection,
 } from './schemas';
 
 export const MAX_OFFLINE_BATCH = 100;
@@ -38,6 +39,7 @@ export const proof = z.discriminatedUnion('method', [
 export type Proof = z.infer<typeof proof>;
 
 const studentIds = z.array(id).min(1, 'required').max(500);
+const offlineResults = z.object({ results: z.array(offlineResult) });
 const ofStudent = z.object({ studentId: id });
 const ofCheck = z.object({ checkId: id });
 const ofRequest = z.object({ requestId: id });
@@ -126,7 +128,7 @@ export const pickupApi = {
     path: '/pickup/checks/:checkId/reject',
     summary: 'Turn the person away, and alert the admin and the primary guardian',
     params: ofCheck,
-    body: z.object({ reason: z.enum(GUARD_REASONS), note: text(300).optional() }),
+    body: rejection,
     response: refusal,
   }),
   dropCheck: endpoint({
@@ -147,9 +149,10 @@ export const pickupApi = {
 
   gateList: endpoint({
     method: 'GET',
-    path: '/gates/:gateId/pickup-list',
+    path: '/pickup/gate-list',
     summary: 'Fetch who may collect each child, to keep at a gate for when the network fails',
-    params: z.object({ gateId: id }),
+    // Sending the version that the phone holds is also how a gate confirms having received it.
+    query: z.object({ gateId: id.optional(), version: text(64).optional() }),
     response: gateList,
   }),
   syncOffline: endpoint({
@@ -157,7 +160,14 @@ export const pickupApi = {
     path: '/pickup/offline-handovers',
     summary: 'Check handovers made offline again, with a result for each',
     body: z.object({ handovers: z.array(offlineHandover).min(1).max(MAX_OFFLINE_BATCH) }),
-    response: z.object({ results: z.array(offlineResult) }),
+    response: offlineResults,
+  }),
+  syncRefusals: endpoint({
+    method: 'POST',
+    path: '/pickup/offline-refusals',
+    summary: 'Report the people who were turned away offline',
+    body: z.object({ refusals: z.array(offlineRefusal).min(1).max(MAX_OFFLINE_BATCH) }),
+    response: offlineResults,
   }),
 
   askEarly: endpoint({

@@ -1,13 +1,20 @@
 import { MINUTE, after } from '../common';
 import type { Standing } from '../guardians';
 import { BARS, type Bar, barOf } from './collectors';
-import { type PickupState, isCollected, isInQueue } from './states';
+import { PICKUP_STATES, type PickupState, isCollected, isInQueue } from './states';
 
 export const INCIDENT_REASONS = [...BARS, 'not_released', 'already_collected'] as const;
 export type IncidentReason = (typeof INCIDENT_REASONS)[number];
 
 /** How far a phone's corrected clock may be from the server's. */
 export const CLOCK_TOLERANCE = 2 * MINUTE;
+
+/** A gate asks for every child's state each minute, over a poor link, so each is one digit. */
+export const packStates = (states: PickupState[]): string =>
+  states.map(state => PICKUP_STATES.indexOf(state)).join('');
+
+export const stateAt = (packed: string, index: number): PickupState =>
+  PICKUP_STATES[Number(packed[index])] ?? 'waiting';
 
 /** Offline, only a child last known to be released today goes home on the guard's word alone. */
 export const needsAdminOffline = (state: PickupState, listDay: string, today: string): boolean =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { clientId, clockTime, day, id, instant, photoUrl, requiredText } from '../common';
+import { clientId, clockTime, day, id, instant, photoUrl, requiredText, text } from '../common';
 import { WAYS_HOME } from '../students';
 import { BARS } from './collectors';
 import { INCIDENT_REASONS } from './offline';
@@ -137,33 +137,53 @@ export const listedPerson = collector.extend({
 });
 export type ListedPerson = z.infer<typeof listedPerson>;
 
-export const listedChild = child.extend({ state, people: z.array(listedPerson) });
+export const listedChild = child.extend({
+  admissionNo: z.string().nullable(),
+  people: z.array(listedPerson),
+});
 export type ListedChild = z.infer<typeof listedChild>;
 
 export const gateList = z.object({
   day,
-  timeZone: z.string(),
   madeAt: instant,
   admins: z.array(z.object({ userId: id, name: z.string() })),
-  children: z.array(listedChild),
+  /** Changes whenever `children` does. */
+  version: z.string(),
+  /** Null if the phone already holds this version. */
+  children: z.array(listedChild).nullable(),
+  /** One character for each child, in their order: see `packStates`. */
+  states: z.string(),
 });
 export type GateList = z.infer<typeof gateList>;
 
-export const offlineHandover = z.object({
+const offlineDecision = z.object({
   clientId,
   at: instant,
   gateId: id,
   studentId: id,
   guardianshipId: id,
+});
+export type OfflineDecision = z.infer<typeof offlineDecision>;
+
+export const offlineHandover = offlineDecision.extend({
   idDocument,
   /** The admin who was present, for a child not known to be released. */
   adminId: id.optional(),
 });
 export type OfflineHandover = z.infer<typeof offlineHandover>;
 
+export const rejection = z.object({
+  reason: z.enum(GUARD_REASONS, 'required'),
+  note: text(300).optional(),
+});
+export type Rejection = z.infer<typeof rejection>;
+
+export const offlineRefusal = offlineDecision.extend(rejection.shape);
+export type OfflineRefusal = z.infer<typeof offlineRefusal>;
+
 export const offlineResult = z.object({
   clientId,
-  outcome: z.enum(['handed_over', 'incident', 'invalid']),
+  outcome: z.enum(['handed_over', 'refused', 'incident', 'invalid']),
 });
 export type OfflineResult = z.infer<typeof offlineResult>;
 

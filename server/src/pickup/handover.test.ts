@@ -318,7 +318,7 @@ test('field case 13: a withdrawn student is found by no face, code, sibling or l
   expect((await day.check(await day.qrOf(parent, diya.studentId))).children).toMatchObject(
     onlyDiya,
   );
-  const list = await day.guard.call(pickupApi.gateList, { params: { gateId: school.gateId } });
+  const list = await day.guard.call(pickupApi.gateList, { query: {} });
   expect(list.children).toMatchObject(onlyDiya);
   expect((await day.board()).children).toMatchObject(onlyDiya);
   expect(await parent.call(pickupApi.mine)).toMatchObject(onlyDiya);

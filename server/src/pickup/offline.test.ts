@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@school-safety/core/common';
 import { guardiansApi } from '@school-safety/core/guardians';
-import { pickupApi } from '@school-safety/core/pickup';
+import { pickupApi, stateAt } from '@school-safety/core/pickup';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openAfternoon } from '../testing/pickup';
 import { createWorld, type World } from '../testing/world';
@@ -33,18 +33,31 @@ test("a gate's list marks a blocked person, and the admin sees which gates lack 
   await remove(day, await day.school.addCollector(day.parent, day.studentId, { name: 'Gone' }));
   await day.release();
   await world.advance(MINUTE);
-  const { children } = await day.guard.call(pickupApi.gateList, { params: { gateId } });
-  expect(children).toMatchObject([
-    {
-      state: 'released',
-      people: [
-        { name: 'Neha Sharma', stop: false },
-        { name: 'Ravi Kumar', stop: true },
-      ],
-    },
+  const fetchList = (version?: string) =>
+    day.guard.call(pickupApi.gateList, { query: { gateId, version } });
+  const gatesBehind = async () =>
+    (await admin.call(guardiansApi.list, { params: { studentId: day.studentId } })).gatesBehind;
+
+  const { children, states, version } = await fetchList('an older version');
+  expect(children?.[0]?.people).toMatchObject([
+    { name: 'Neha Sharma', stop: false },
+    { name: 'Ravi Kumar', stop: true },
   ]);
-  const list = await admin.call(guardiansApi.list, { params: { studentId: day.studentId } });
-  expect(list.gatesBehind).toEqual(['Gate 2']);
+  expect(stateAt(states, 0)).toBe('released');
+  expect(await gatesBehind()).toEqual(['Gate 1', 'Gate 2']);
+  expect(await fetchList(version)).toMatchObject({ children: null, states });
+  expect(await gatesBehind()).toEqual(['Gate 2']);
+});
+
+test('a stop made offline alerts the admin once it syncs, with its own time', async () => {
+  const day = await openAfternoon(world);
+  const driver = await day.school.addCollector(day.parent, day.studentId);
+  await block(day, driver);
+  const stop = { ...day.offline({ guardianshipId: driver.guardianshipId }), reason: 'other' } as const;
+  world.jumpTo('14:30');
+  await day.guard.call(pickupApi.syncRefusals, { body: { refusals: [stop, stop] } });
+  expect(await day.history()).toMatchObject([{ kind: 'refused', reason: 'blocked', at: stop.at }]);
+  expect(await day.school.admin.takeNotices()).toMatchObject([{ body: expect.stringContaining('14:00') }]);
 });
 
 test('a rightful handover keeps its time, is marked as offline, and syncs once', async () => {

@@ -1,4 +1,4 @@
-import { MINUTE, after, clockTimeOf } from '@school-safety/core/common';
+import { MINUTE, clockTimeOf } from '@school-safety/core/common';
 import { isInQueue, type Refusal, type RefusalReason } from '@school-safety/core/pickup';
 import { openAlert } from './alerting';
 import { summaryOf, type Child } from './children';
@@ -16,6 +16,9 @@ export interface Attempt {
   gate: Gate;
   method: EventDetails['method'];
   note?: string;
+  /** For an attempt that was queued offline. */
+  at?: Date;
+  clientId?: string;
 }
 
 export interface Denial {
@@ -24,7 +27,7 @@ export interface Denial {
   reason: RefusalReason;
 }
 
-async function isRepeat({ db, now }: Shift, { child, guardianshipId, reason }: Denial) {
+async function isRepeat({ db }: Shift, { child, guardianshipId, reason }: Denial, at: Date) {
   const last = await db
     .selectFrom('pickupEvents')
     .select(['kind', 'guardianshipId', 'reason', 'at'])
@@ -33,19 +36,21 @@ async function isRepeat({ db, now }: Shift, { child, guardianshipId, reason }: D
     .limit(1)
     .executeTakeFirst();
   const isSame = last?.guardianshipId === guardianshipId && last.reason === reason;
-  return isSame && last.kind === 'refused' && last.at > after(now, -SAME_ATTEMPT);
+  return isSame && last.kind === 'refused' && Math.abs(+last.at - +at) < SAME_ATTEMPT;
 }
 
 /** Records that someone was denied a child, and alerts the admin and the primary guardian. */
 export async function report(shift: Shift, attempt: Attempt, denial: Denial): Promise<void> {
-  if (await isRepeat(shift, denial)) {
+  const { person, gate, method, note, clientId, at = shift.now } = attempt;
+  if (await isRepeat(shift, denial, at)) {
     return;
   }
-  const { person, gate, method, note } = attempt;
   const { child, guardianshipId, reason } = denial;
   const { studentId } = child;
   await recordEvent(shift, {
     kind: 'refused',
+    at,
+    clientId,
     studentId,
     guardianshipId,
     collectorName: person.name,
@@ -55,7 +60,7 @@ export async function report(shift: Shift, attempt: Attempt, denial: Denial): Pr
     reason,
     note: note || null,
   });
-  const time = clockTimeOf(shift.now, shift.timeZone);
+  const time = clockTimeOf(at, shift.timeZone);
   const values = { child: child.name, person: person.name, gate: gate.name, time };
   if (reason === 'blocked') {
     const { staff, primary, about } = await openAlert(shift, 'custody_block', studentId);

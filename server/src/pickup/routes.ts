@@ -9,8 +9,9 @@ import { issueCode, resendCode } from './codes';
 import { approve, dropCheck, reject } from './decisions';
 import { askEarly, closeRequest } from './early';
 import { readHistory } from './events';
+import { readGateList } from './gate-list';
 import { undoHandover } from './handovers';
-import { readGateList, syncOffline } from './offline';
+import { syncHandovers, syncRefusals } from './offline';
 import { readOwnPickups } from './own-pickups';
 import { checkOut, releaseBatch, releaseChild, requeue } from './release';
 import { pickupSweeps } from './sweeps';
@@ -62,12 +63,9 @@ export const pickupFeature: Feature = {
       done(undoHandover(ctx, caller, params.handoverId, body.reason)),
     ),
 
-    route(api.gateList, GATE_STAFF, ({ ctx, caller, params }) =>
-      readGateList(ctx, caller, params.gateId),
-    ),
-    route(api.syncOffline, GATE_STAFF, ({ ctx, caller, body }) =>
-      syncOffline(ctx, caller, body.handovers),
-    ),
+    route(api.gateList, GATE_STAFF, ({ ctx, caller, query }) => readGateList(readerOf(ctx), caller, query)),
+    route(api.syncOffline, GATE_STAFF, ({ ctx, caller, body }) => syncHandovers(ctx, caller, body.handovers)),
+    route(api.syncRefusals, GATE_STAFF, ({ ctx, caller, body }) => syncRefusals(ctx, caller, body.refusals)),
 
     route(api.askEarly, ['guardian'], ({ ctx, caller, params, body }) =>
       askEarly(ctx, caller, params.studentId, body),

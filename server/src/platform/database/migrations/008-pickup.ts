@@ -25,7 +25,7 @@ export const pickup = statements(`
     undone_at timestamptz,
     unique (student_id, client_id),
     check (kind <> 'handed_over' or num_nulls(round, guardianship_id, method, gate_id) = 0),
-    check (method <> 'offline' or id_document is not null),
+    check (method <> 'offline' or kind = 'refused' or id_document is not null),
     foreign key (school_id, student_id) references students (school_id, id),
     foreign key (school_id, gate_id) references gates (school_id, id)
   );
