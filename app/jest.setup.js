@@ -2,6 +2,8 @@
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => {}) }));
+jest.mock('react-native-image-crop-picker', () => ({ openPicker: jest.fn(), clean: jest.fn(async () => {}) }));
 jest.mock('react-native-config', () => ({ SERVER_URL: 'https://school.test' }));
 jest.mock('react-native-localize', () => require('react-native-localize/mock'));
 jest.mock('react-native-mmkv', () => ({

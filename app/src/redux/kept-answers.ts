@@ -2,7 +2,7 @@ import { isFulfilled, type Middleware } from '@reduxjs/toolkit';
 import { DAY } from '@school-safety/core/common';
 import { api } from '../services/api/base-api';
 import { deviceStorage } from '../services/storage/device-storage';
-import { signedOut } from './persistence';
+import { endsSchoolAccess } from './persistence';
 
 type ApiState = ReturnType<typeof api.reducer>;
 interface AnswerMeta {
@@ -15,10 +15,10 @@ const KEPT_FOR = 14 * DAY;
 
 const keptKeys = () => deviceStorage.getAllKeys().filter(key => key.startsWith(PREFIX));
 
-/** Writes the answers of `keepOffline` queries to the phone, and wipes every answer at sign-out. */
+/** Writes the answers of `keepOffline` queries to the phone, and wipes every answer when access ends. */
 export const keepAnswers: Middleware<object, { api: ApiState }> = store => next => action => {
   const result = next(action);
-  if (signedOut.match(action)) {
+  if (endsSchoolAccess(action)) {
     keptKeys().forEach(key => deviceStorage.remove(key));
     store.dispatch(api.util.resetApiState());
   } else if (isFulfilled(action)) {

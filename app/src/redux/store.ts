@@ -1,25 +1,13 @@
-import { combineReducers, configureStore, type Middleware } from '@reduxjs/toolkit';
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { api } from '../services/api/base-api';
 import { onSessionRefused } from '../services/api/http-client';
-import { toasts } from '../services/feedback/toasts';
-import { clearNotifications } from '../services/notices/device-notifications';
-import { forgetPhotos } from '../services/photos/photo-cache';
+import { followAccess } from './follow-access';
 import { keepAnswers, restoreAnswers } from './kept-answers';
 import { signedOut } from './persistence';
 import * as slices from './slices';
 
 const reducer = combineReducers({ ...slices, api: api.reducer });
-
-/** The next person to hold the phone finds nothing of the last one's children. */
-const wipeDevice: Middleware = () => next => action => {
-  if (signedOut.match(action)) {
-    forgetPhotos();
-    toasts.set([]);
-    void clearNotifications();
-  }
-  return next(action);
-};
 
 export const createStore = () =>
   configureStore({
@@ -30,7 +18,7 @@ export const createStore = () =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(
         api.middleware,
         keepAnswers,
-        wipeDevice,
+        followAccess,
       ),
   });
 

@@ -1,7 +1,8 @@
 import { X } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Animated,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -27,10 +28,25 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-export function Sheet({
+const RISE = Platform.OS === 'web' ? 0 : 120;
+
+// The modal itself does not animate: iOS refuses to present one while another is fading out.
+function useRise() {
+  const [offset] = useState(() => new Animated.Value(RISE));
+  useEffect(() => {
+    if (RISE > 0) {
+      Animated.timing(offset, { toValue: 0, duration: 180, useNativeDriver: true }).start();
+    }
+  }, [offset]);
+  return { transform: [{ translateY: offset }] };
+}
+
+export const Sheet = ({ visible = true, ...props }: SheetProps) =>
+  visible ? <OpenSheet {...props} /> : null;
+
+function OpenSheet({
   title,
   onClose,
-  visible = true,
   footer,
   body = 'scroll',
   children,
@@ -38,15 +54,12 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  if (!visible) {
-    return null;
-  }
+  const rise = useRise();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -58,9 +71,9 @@ export function Sheet({
         ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
+        <Animated.View
           style={[
-            styles.sheet,
+            styles.sheet, rise,
             body === 'fixed' && styles.fill,
             {
               backgroundColor: colors.sheet,
@@ -83,7 +96,7 @@ export function Sheet({
             <View style={[styles.content, styles.fill]}>{children}</View>
           )}
           {!!footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>

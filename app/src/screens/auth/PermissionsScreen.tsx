@@ -10,7 +10,6 @@ export function PermissionsScreen() {
   const dispatch = useAppDispatch();
   return (
     <Page
-      actions={<EmergencyCallButton compact />}
       footer={
         <Button
           label={t('common:continue')}
@@ -28,6 +27,7 @@ export function PermissionsScreen() {
         <PermissionRow name="notifications" />
         <PermissionRow name="location" />
       </Card>
+<EmergencyCallButton compact />
     </Page>
   );
 }

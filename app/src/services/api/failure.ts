@@ -6,13 +6,15 @@ export type ApiFailure = Pick<ProblemDocument, 'status' | 'code' | 'values' | 'f
 
 const apiFailure = problemDocument.pick({ status: true, code: true, values: true, fields: true });
 
+export const UNREACHABLE: ApiFailure = { status: 0, code: 'unreachable' };
+
 /** Reads anything that a call can throw. */
 export function toFailure(error: unknown): ApiFailure {
   if (!isAxiosError(error)) {
     return apiFailure.safeParse(error).data ?? { status: 500, code: 'unexpected' };
   }
   // An answer that is no problem document came from a proxy or a Wi-Fi sign-in page.
-  return apiFailure.safeParse(error.response?.data).data ?? { status: 0, code: 'unreachable' };
+  return apiFailure.safeParse(error.response?.data).data ?? UNREACHABLE;
 }
 
 /** True when the server or its database gave no answer, so the same call may work later. */

@@ -12,31 +12,25 @@ import { SERVER_URL } from '../../constants/server';
 import { readTokens, writeTokens } from '../auth/token-vault';
 import { online } from '../network/connection';
 import { noteServerTime } from '../time/server-clock';
-import { toFailure } from './failure';
+import { UNREACHABLE, toFailure } from './failure';
 
 export type CallOptions = Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'>;
 
-export const http = axios.create({
-  baseURL: SERVER_URL,
-  timeout: 10 * SECOND,
-  // A Wi-Fi sign-in page answers 200 with HTML, which must not pass for a saved write.
-  responseType: 'json',
-  transitional: { silentJSONParsing: false },
-});
+export const http = axios.create({ baseURL: SERVER_URL, timeout: 10 * SECOND });
 
-function noteAnswer(response: AxiosResponse | undefined) {
+/** Whether an answer is our server's, all of which carry its time. */
+function noteAnswer(response: AxiosResponse | undefined): boolean {
   const serverTime = Number(response?.headers['x-server-time']);
   if (serverTime) {
     noteServerTime(serverTime);
   }
   online.set(Boolean(serverTime));
+  return online.get();
 }
 
 http.interceptors.response.use(
-  response => {
-    noteAnswer(response);
-    return response;
-  },
+  // A Wi-Fi sign-in page answers 200, which must not pass for a saved write.
+  response => (noteAnswer(response) ? response : Promise.reject(UNREACHABLE)),
   error => {
     if (isAxiosError(error) && !isCancel(error as unknown)) {
       noteAnswer(error.response);
@@ -44,6 +38,13 @@ http.interceptors.response.use(
     throw error;
   },
 );
+
+let sessionNumber = 0;
+
+export function startSession(tokens: Tokens): Promise<void> {
+  sessionNumber++;
+  return writeTokens(tokens);
+}
 
 let endSession = () => {};
 
@@ -95,11 +96,13 @@ let renewal: Promise<Tokens | null> | undefined;
 
 /** Sends a request as the signed-in user. Calls that meet a 401 together share one refresh. */
 export async function send<Answer>(request: HttpRequest, options?: CallOptions): Promise<Answer> {
+  const session = sessionNumber;
   const tokens = await readTokens();
   try {
     return await sendAs<Answer>(tokens, request, options);
   } catch (error) {
-    if (!isUnauthenticated(error)) {
+    // A call is never repeated as whoever signed in after it was made.
+    if (!isUnauthenticated(error) || session !== sessionNumber) {
       throw error;
     }
     renewal ??= renew(tokens).finally(() => (renewal = undefined));

@@ -3,13 +3,14 @@ import { signedOut } from '../../redux/persistence';
 import { signedIn } from '../../redux/session-slice';
 import type { AppThunk } from '../../redux/store';
 import { callApi } from '../api';
+import { startSession } from '../api/http-client';
 import { writeTokens } from './token-vault';
 
 export const signIn =
   (body: { phone: string; code: string }): AppThunk<Promise<void>> =>
   async dispatch => {
     const { accessToken, refreshToken, user } = await callApi(accountsApi.verifyCode, { body });
-    await writeTokens({ accessToken, refreshToken });
+    await startSession({ accessToken, refreshToken });
     dispatch(signedIn(user));
   };
 

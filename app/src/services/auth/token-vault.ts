@@ -3,12 +3,22 @@ import * as Keychain from 'react-native-keychain';
 
 const service = 'school-safety.tokens';
 
-export async function readTokens(): Promise<Tokens | null> {
-  const entry = await Keychain.getGenericPassword({ service });
-  return entry ? JSON.parse(entry.password) : null;
+// Read once: the keystore of a cheap phone is too slow to ask before every call.
+let current: Promise<Tokens | null> | undefined;
+
+export function readTokens(): Promise<Tokens | null> {
+  current ??= Keychain.getGenericPassword({ service }).then(
+    entry => (entry ? JSON.parse(entry.password) : null),
+    error => {
+      current = undefined;
+      throw error;
+    },
+  );
+  return current;
 }
 
 export async function writeTokens(tokens: Tokens | null): Promise<void> {
+  current = Promise.resolve(tokens);
   if (!tokens) {
     await Keychain.resetGenericPassword({ service });
     return;

@@ -14,6 +14,7 @@ const downloads = new Map<string, Promise<string>>();
 /** The size of each kept photo, oldest first. */
 const sizes = new Map<string, number>(JSON.parse(photos.getString(INDEX) ?? '[]'));
 let used = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+let wipes = 0;
 let indexTimer: ReturnType<typeof setTimeout> | undefined;
 
 function keep(photoUrl: string, dataUri: string) {
@@ -63,8 +64,9 @@ export async function prefetchPhotos(
   const waiting = photoUrls.filter(url => url && !photos.contains(url)).reverse();
   // Past the budget, later photos would only push out the earlier ones.
   let room = BUDGET * 0.9 - photoUrls.reduce((sum, url) => sum + (sizes.get(url ?? '') ?? 0), 0);
+  const wipesAtStart = wipes;
   async function work() {
-    for (let url = waiting.pop(); url && room > 0; url = waiting.pop()) {
+    for (let url = waiting.pop(); url && room > 0 && wipes === wipesAtStart; url = waiting.pop()) {
       try {
         const { length } = await loadPhoto(url);
         room -= length;
@@ -79,6 +81,7 @@ export async function prefetchPhotos(
 }
 
 export function forgetPhotos(): void {
+  wipes++;
   downloads.clear();
   sizes.clear();
   used = 0;

@@ -1,0 +1,11 @@
+<!-- The child is cut out of the shield, since the status bar draws only an icon's outline. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="24dp"
+    android:height="24dp"
+    android:viewportWidth="64"
+    android:viewportHeight="64">
+    <path
+        android:fillColor="#62C268"
+        android:fillType="evenOdd"
+        android:pathData="M32,4 L8,13 v18 c0,14 9,24 24,29 c15,-5 24,-15 24,-29 V13 z M25,25 a7,7 0 0 1 14,0 a7,7 0 0 1 -14,0 z M19,44 a13,11 0 0 1 26,0 z" />
+</vector>
