@@ -124,7 +124,9 @@ test('a guard joins by invite and is dismissed, and a spare invite is revoked', 
   }
   await guard.reload();
   await expect(shown(guard, 'Ramesh Yadav')).toBeVisible();
-  await expect.poll(() => guard.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Sample School|6-B/);
+  await expect
+    .poll(() => guard.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/Sample School|6-B/);
   expect(await admin.call(schoolsApi.listStaff)).toMatchObject({
     members: [{ role: 'admin' }],
     invites: [],

@@ -10,7 +10,9 @@ const flatten = (tree, prefix = '') =>
     typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
 const placeholdersByKey = locale =>
-  Object.fromEntries(flatten(locale).map(([key, text]) => [key, [...new Set(text.match(/{{.+?}}/g))].sort()]));
+  Object.fromEntries(
+    flatten(locale).map(([key, text]) => [key, [...new Set(text.match(/{{.+?}}/g))].sort()]),
+  );
 const codesUnder = section => Object.values(en).flatMap(area => Object.keys(area[section] ?? {}));
 
 describe.each([
@@ -22,7 +24,8 @@ describe.each([
   });
 
   test('has no words left in English alone', () => {
-    const hasWords = text => /[a-z]{4}/.test(text.replace(/{{.+?}}/g, '').replace(/Excel|xlsx/g, ''));
+    const hasWords = text =>
+      /[a-z]{4}/.test(text.replace(/{{.+?}}/g, '').replace(/Excel|xlsx/g, ''));
     expect(flatten(locale).filter(([, text]) => hasWords(text) && !script.test(text))).toEqual([]);
   });
 });
@@ -41,7 +44,9 @@ test('every problem that the server can answer with is translated', () => {
 });
 
 test('no problem is translated in two places', () => {
-  expect(codesUnder('problems').filter((code, index, all) => all.indexOf(code) !== index)).toEqual([]);
+  expect(codesUnder('problems').filter((code, index, all) => all.indexOf(code) !== index)).toEqual(
+    [],
+  );
 });
 
 test('every message on a field is translated', () => {

@@ -3,7 +3,14 @@ import * as Keychain from 'react-native-keychain';
 import { App } from '../../App';
 import { fakeServer } from '../testing/fake-server';
 
-const user = { id: 'u1', name: 'Meera Nair', phone: '+919876543210', roles: ['public'], language: 'en', staff: null };
+const user = {
+  id: 'u1',
+  name: 'Meera Nair',
+  phone: '+919876543210',
+  roles: ['public'],
+  language: 'en',
+  staff: null,
+};
 const ANSWERS = {
   '/auth/otp/request': { phone: user.phone },
   '/auth/otp/verify': { accessToken: 'access', refreshToken: 'refresh', user },
@@ -25,7 +32,9 @@ test('on a phone the app starts, signs in to Home, and keeps its tokens in the k
   expect(Keychain.setGenericPassword).toHaveBeenCalledWith(
     'tokens',
     JSON.stringify({ accessToken: 'access', refreshToken: 'refresh' }),
-    expect.objectContaining({ accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
+    expect.objectContaining({
+      accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
   );
   await act(() => jest.advanceTimersByTimeAsync(1000));
 });

@@ -42,4 +42,4 @@ const slice = createSlice({
 });
 
 export const { gateChosen, directionChosen, passingsNoted, passingDropped } = slice.actions;
-export const gate = persisted(slice);
+export const gate = persisted(slice, { schoolData: true });

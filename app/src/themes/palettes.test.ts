@@ -14,13 +14,24 @@ function contrast(colours) {
   return Math.max(...levels) / Math.min(...levels);
 }
 
-test.each(Object.values(themes))('all text in the $mode theme has a contrast of 4.5', ({ colors, tones }) => {
-  const { page, card, raised, input, sheet, tabBar } = colors;
-  const inks = [colors.text, colors.muted, ...Object.values(tones).map(tone => tone.text)];
-  const grounds = [page, card, raised, input, sheet, tabBar, ...Object.values(tones).map(tone => tone.tint)];
-  const pairs = [
-    ...inks.flatMap(ink => grounds.map(ground => [ink, ground])),
-    ...Object.values(tones).map(tone => [tone.onSolid, tone.solid]),
-  ];
-  expect(pairs.filter(pair => contrast(pair) < 4.5)).toEqual([]);
-});
+test.each(Object.values(themes))(
+  'all text in the $mode theme has a contrast of 4.5',
+  ({ colors, tones }) => {
+    const { page, card, raised, input, sheet, tabBar } = colors;
+    const inks = [colors.text, colors.muted, ...Object.values(tones).map(tone => tone.text)];
+    const grounds = [
+      page,
+      card,
+      raised,
+      input,
+      sheet,
+      tabBar,
+      ...Object.values(tones).map(tone => tone.tint),
+    ];
+    const pairs = [
+      ...inks.flatMap(ink => grounds.map(ground => [ink, ground])),
+      ...Object.values(tones).map(tone => [tone.onSolid, tone.solid]),
+    ];
+    expect(pairs.filter(pair => contrast(pair) < 4.5)).toEqual([]);
+  },
+);

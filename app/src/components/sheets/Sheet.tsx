@@ -44,13 +44,7 @@ function useRise() {
 export const Sheet = ({ visible = true, ...props }: SheetProps) =>
   visible ? <OpenSheet {...props} /> : null;
 
-function OpenSheet({
-  title,
-  onClose,
-  footer,
-  body = 'scroll',
-  children,
-}: SheetProps) {
+function OpenSheet({ title, onClose, footer, body = 'scroll', children }: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -73,7 +67,8 @@ function OpenSheet({
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Animated.View
           style={[
-            styles.sheet, rise,
+            styles.sheet,
+            rise,
             body === 'fixed' && styles.fill,
             {
               backgroundColor: colors.sheet,

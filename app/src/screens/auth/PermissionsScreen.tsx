@@ -27,7 +27,7 @@ export function PermissionsScreen() {
         <PermissionRow name="notifications" />
         <PermissionRow name="location" />
       </Card>
-<EmergencyCallButton compact />
+      <EmergencyCallButton compact />
     </Page>
   );
 }

@@ -11,7 +11,11 @@ const OLD = { accessToken: 'old', refreshToken: 'old-refresh' };
 const NEW = { accessToken: 'new', refreshToken: 'new-refresh' };
 const expired = problem(401, 'unauthenticated');
 const getMe = () => callApi(accountsApi.getMe, {});
-const failureOf = call => call.then(() => undefined, error => error);
+const failureOf = call =>
+  call.then(
+    () => undefined,
+    error => error,
+  );
 const signedOut = jest.fn();
 
 const serverThatRefreshes = refresh =>

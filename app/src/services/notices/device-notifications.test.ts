@@ -1,9 +1,19 @@
 import { Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
-import { handleNotificationEvent, onNotificationPressed, showNotification } from './device-notifications';
+import {
+  handleNotificationEvent,
+  onNotificationPressed,
+  showNotification,
+} from './device-notifications';
 
 const data = { kind: 'sos', tone: 'danger', alertId: '7b1d3c52-6f0e-4f6a-9a55-0c2f6d1e8a90' };
-const notice = { id: 'n1', title: 'SOS from <b>Asha', body: 'A & B', data, at: '2027-01-07T02:00:00Z' };
+const notice = {
+  id: 'n1',
+  title: 'SOS from <b>Asha',
+  body: 'A & B',
+  data,
+  at: '2027-01-07T02:00:00Z',
+};
 
 beforeEach(() => void jest.replaceProperty(Platform, 'OS', 'android'));
 

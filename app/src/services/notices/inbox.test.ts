@@ -18,7 +18,10 @@ function start({ waiting = [], fails = () => false, canShow = () => true }) {
     }
     return { data: { notices: waiting } };
   });
-  const reader = { canShow: async () => canShow(), show: async notices => void shown.push(...notices) };
+  const reader = {
+    canShow: async () => canShow(),
+    show: async notices => void shown.push(...notices),
+  };
   void readInbox(reader, stop.signal);
   return { shown, urls: () => requests.map(({ url }) => url), waiting: () => waiting };
 }
@@ -47,7 +50,10 @@ test('after an error it tries every 10 s, until it is stopped', async () => {
 
 test('a notice whose acknowledgement was lost is not shown twice', async () => {
   let lost = 0;
-  const { shown, waiting } = start({ waiting: [notice('a')], fails: url => url.endsWith('ack') && lost++ === 0 });
+  const { shown, waiting } = start({
+    waiting: [notice('a')],
+    fails: url => url.endsWith('ack') && lost++ === 0,
+  });
   await jest.advanceTimersByTimeAsync(11_000);
   expect(shown).toHaveLength(1);
   expect(waiting()).toEqual([]);
