@@ -1,19 +1,12 @@
 import type { ApiFailure } from '../api';
+import { chooseFile } from '../files/choose-file.web';
 import { PICKED_SIDE, type PickedPhoto } from './picked-photo';
 
 const unreadable: ApiFailure = { status: 400, code: 'invalid_photo' };
 
-function chooseFile(): Promise<File | undefined> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-  return new Promise(resolve => {
-    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-    input.click();
-  });
-}
-
 /** The middle square of a chosen image, or null when the user backs out. */
 export async function pickPhoto(): Promise<PickedPhoto | null> {
-  const file = await chooseFile();
+  const file = await chooseFile('image/*');
   if (!file) {
     return null;
   }
