@@ -10,6 +10,7 @@ import { visitorsFeature } from './visitors/routes';
 import { volunteersFeature } from './volunteers/routes';
 import { guardiansFeature } from './guardians/routes';
 import { noticesFeature } from './notices/routes';
+import { officeFeature } from './office/routes';
 import { photosFeature } from './photos/routes';
 import { pickupFeature } from './pickup/routes';
 import type { Feature } from './platform/feature';
@@ -25,6 +26,7 @@ export const features: Feature[] = [
   studentsFeature,
   guardiansFeature,
   rosterFeature,
+  officeFeature,
   attendanceFeature,
   facesFeature,
   photosFeature,

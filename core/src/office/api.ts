@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { STATUSES } from '../attendance';
-import { day, endpoint, id, instant, pageOf, pageQuery, photoUrl, text } from '../common';
+import { AUDIT_ACTIONS } from '../audit';
+import { day, endpoint, id, instant, pageOf, pageQuery } from '../common';
+import { AUDIT_TOPICS } from './audit-topics';
 
 export const dashboard = z.object({
   day,
-  timeZone: z.string(),
   asOf: instant,
   open: z.boolean(),
   onRoll: z.number(),
@@ -28,19 +29,17 @@ export type Dashboard = z.infer<typeof dashboard>;
 
 export const insideNow = z.object({
   day,
-  timeZone: z.string(),
   asOf: instant,
   classes: z.array(
     z.object({
       classId: id,
       name: z.string(),
       onRoll: z.number(),
-      inside: z.array(
-        z.object({ studentId: id, name: z.string(), photoUrl, entryAt: instant.nullable() }),
-      ),
+      inside: z.array(z.object({ name: z.string(), entryAt: instant.nullable() })),
     }),
   ),
-  visitors: z.array(z.object({ id, name: z.string(), hostName: z.string() })),
+  /** Null for a teacher, who does not see visitors. */
+  visitors: z.array(z.object({ name: z.string(), hostName: z.string() })).nullable(),
 });
 export type InsideNow = z.infer<typeof insideNow>;
 
@@ -53,6 +52,7 @@ export const checklist = z.object({
     consent: z.number(),
     face: z.number(),
     batch: z.number(),
+    photoApproval: z.number(),
   }),
   hasGateStaff: z.boolean(),
 });
@@ -90,7 +90,7 @@ export type ExportedFile = z.infer<typeof exportedFile>;
 export const auditEntry = z.object({
   id: z.string(),
   at: instant,
-  action: z.string(),
+  action: z.enum(AUDIT_ACTIONS),
   /** The log holds ids. Names are looked up as it is read, so an erased person has none. */
   actorId: id.nullable(),
   actorName: z.string().nullable(),
@@ -144,7 +144,7 @@ export const officeApi = {
     path: '/audit',
     summary: 'Page through the audit log, newest first',
     query: z.object({
-      topic: text(40).optional(),
+      topic: z.enum(AUDIT_TOPICS).optional(),
       day: day.optional(),
       studentId: id.optional(),
       actorId: id.optional(),

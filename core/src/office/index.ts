@@ -1,2 +1,3 @@
 export * from './api';
+export * from './audit-topics';
 export * from './register';

@@ -1,5 +1,6 @@
-import { countsAsPresent, isOnRoll, type Enrolment, type Status } from '../attendance';
+import { countsAsPresent, type Status } from '../attendance';
 import { addDays, daysBetween } from '../common';
+import { isOnRoll, type TimeAtSchool } from '../students';
 
 /** Boards ask for this share of working days before a student may sit their examinations. */
 export const LOW_ATTENDANCE_PERCENT = 75;
@@ -34,7 +35,7 @@ export interface RegisterTally {
  */
 export function tallyMonth(
   days: RegisterDay[],
-  student: Pick<Enrolment, 'admittedOn' | 'withdrawnOn'>,
+  student: TimeAtSchool,
   recorded: ReadonlyMap<string, Status | null>,
   today: string,
 ): RegisterTally {

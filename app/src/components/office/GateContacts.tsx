@@ -18,7 +18,9 @@ export function GateContacts({ gates, asOf, day }: Pick<Dashboard, 'gates' | 'as
             key={id}
             icon={at && !silent && format.dayOf(at) === day ? Wifi : WifiOff}
             title={name}
-            subtitle={at ? t('dashboard.lastContact', { time: when(at) }) : t('dashboard.neverUsed')}
+            subtitle={
+              at ? t('dashboard.lastContact', { time: when(at) }) : t('dashboard.neverUsed')
+            }
             trailing={silent && <Badge tone="warning" label={t('dashboard.silent')} />}
           />
         );

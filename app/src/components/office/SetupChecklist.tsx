@@ -3,7 +3,7 @@ import { MINUTE } from '@school-safety/core/common';
 import {
   BadgeCheck,
   DoorOpen,
-  FileSignature,
+  FilePenLine,
   FileSpreadsheet,
   ImageUp,
   PhoneOff,
@@ -17,7 +17,7 @@ import { useChecklistQuery } from '../../services/office/office-api';
 
 const GAPS = [
   ['guardian', PhoneOff],
-  ['consent', FileSignature],
+  ['consent', FilePenLine],
   ['face', ScanFace],
   ['batch', DoorOpen],
   ['photoApproval', ImageUp],

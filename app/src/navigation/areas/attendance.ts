@@ -1,7 +1,9 @@
+import type { LogFilter } from '@school-safety/core/attendance';
 import type { Area } from '../area';
 
 export type AttendanceRoutes = {
-  AttendanceLog: { day?: string; classId?: string; studentId?: string } | undefined;
+  AttendanceLog:
+    { day?: string; classId?: string; studentId?: string; show?: LogFilter } | undefined;
   ChildView: { studentId: string };
   Calendar: undefined;
   RollCall: { classId?: string } | undefined;

@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../components';
 import { useTimeFormat, useToday } from '../../hooks';
+import { translateCode } from '../../i18n';
 import { useAuditLogInfiniteQuery } from '../../services/office/office-api';
 
 interface Filters {
@@ -93,7 +94,7 @@ export function AuditLogScreen() {
         renderItem={({ item }) => (
           <Card onPress={peopleIn(item).length > 0 ? () => setSelected(item) : undefined}>
             <Stack gap="none">
-              <Text variant="strong">{t(`actions.${item.action}`)}</Text>
+              <Text variant="strong">{translateCode([`auditActions.${item.action}`])}</Text>
               {!!(item.studentName ?? item.subjectName) && (
                 <Text>{[item.studentName, item.subjectName].filter(Boolean).join(' · ')}</Text>
               )}

@@ -4,10 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, ConfirmSheet, LeaveGuard, List, Page, QueryView, Text } from '../../components';
 import { NumbersCard } from '../../components/office/NumbersCard';
 import { showToast } from '../../services/feedback/toasts';
-import {
-  useClassNumbersQuery,
-  useConfirmNumbersMutation,
-} from '../../services/office/office-api';
+import { useClassNumbersQuery, useConfirmNumbersMutation } from '../../services/office/office-api';
 import { spacing } from '../../themes';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -36,7 +33,9 @@ export function ClassNumbersScreen({ navigation, route: { params } }: ScreenProp
     <Page
       title={title}
       body="fixed"
-      footer={list && <Button label={t('numbers.confirm')} onPress={() => setChecked(list.version)} />}
+      footer={
+        list && <Button label={t('numbers.confirm')} onPress={() => setChecked(list.version)} />
+      }
     >
       <LeaveGuard when={wrong > 0 && !checked} />
       <QueryView query={query}>

@@ -37,7 +37,7 @@ export function InsideNowScreen() {
         detail: entryAt ? format.time(entryAt) : t('inside.byRollCall'),
       })),
     })),
-    ...(visitors.length === 0
+    ...(!visitors?.length
       ? []
       : [
           {
@@ -72,7 +72,9 @@ export function InsideNowScreen() {
                   label={t('inside.students')}
                   value={list.classes.reduce((sum, { inside }) => sum + inside.length, 0)}
                 />
-                <StatTile label={t('inside.visitors')} value={list.visitors.length} />
+                {list.visitors && (
+                  <StatTile label={t('inside.visitors')} value={list.visitors.length} />
+                )}
               </Row>
             }
             ListEmptyComponent={

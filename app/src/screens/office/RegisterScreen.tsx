@@ -101,7 +101,11 @@ export function RegisterScreen() {
         query={query}
         isEmpty={({ students }) => students.length === 0}
         empty={
-          <EmptyState icon={BookOpen} title={t('register.empty')} message={t('register.emptyHelp')} />
+          <EmptyState
+            icon={BookOpen}
+            title={t('register.empty')}
+            message={t('register.emptyHelp')}
+          />
         }
       >
         {({ students, days }) => (

@@ -36,7 +36,11 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>) 
         </>
       )}
       {toSave > 0 ? (
-        <Button label={t('import.save', { count: toSave })} busy={!!progress} onPress={roster.save} />
+        <Button
+          label={t('import.save', { count: toSave })}
+          busy={!!progress}
+          onPress={roster.save}
+        />
       ) : (
         <Button
           icon={FileSpreadsheet}

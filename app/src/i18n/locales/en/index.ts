@@ -4,3 +4,4 @@ export { default as camera } from './camera.json';
 export { default as people } from './people.json';
 export { default as gate } from './gate.json';
 export { default as setup } from './setup.json';
+export { default as office } from './office.json';

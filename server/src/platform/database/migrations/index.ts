@@ -5,7 +5,7 @@ import { schools } from './002-schools';
 import { students } from './003-students';
 import { delivery } from './004-delivery';
 import { pickup } from './008-pickup';
-import { roster } from './009-roster';
+import { office } from './009-office';
 import { safety } from './007-safety';
 import { attendance } from './005-attendance';
 import { faces } from './006-faces';
@@ -17,7 +17,7 @@ export const migrations: Record<string, Migration> = {
   '003-students': students,
   '004-delivery': delivery,
   '008-pickup': pickup,
-  '009-roster': roster,
+  '009-office': office,
   '007-safety': safety,
   '005-attendance': attendance,
   '006-faces': faces,
