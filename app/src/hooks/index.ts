@@ -1,4 +1,5 @@
 export * from './useDebounced';
+export * from './useLargeText';
 export * from './useMe';
 export * from './useNow';
 export * from './useOnline';

@@ -1,4 +1,5 @@
 import { Platform, type TextStyle } from 'react-native';
+import { widthPercentageToDP } from 'react-native-responsive-screen';
 
 export const spacing = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { card: 10, sheet: 24, pill: 999 } as const;
@@ -16,9 +17,12 @@ export const sizes = {
 // A phone falls back to its own Noto fonts for Devanagari and Bengali.
 const fontFamily = Platform.OS === 'web' ? 'Noto Sans, Noto Sans Bengali, sans-serif' : 'Noto Sans';
 
+// Read at arm's length, so it grows with the screen: 36 on a small phone.
+const displaySize = Math.min(widthPercentageToDP(10), 48);
+
 // Lines are tall enough for the marks above and below Devanagari and Bengali letters.
 export const typography = {
-  display: { fontFamily, fontSize: 36, lineHeight: 48, fontWeight: '700' },
+  display: { fontFamily, fontSize: displaySize, lineHeight: displaySize * 1.35, fontWeight: '700' },
   title: { fontFamily, fontSize: 25, lineHeight: 34, fontWeight: '700' },
   heading: { fontFamily, fontSize: 18, lineHeight: 26, fontWeight: '700' },
   strong: { fontFamily, fontSize: 15, lineHeight: 22, fontWeight: '500' },

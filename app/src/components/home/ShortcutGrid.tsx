@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { LayoutGrid } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useMe } from '../../hooks';
+import { useLargeText, useMe } from '../../hooks';
 import { translate } from '../../i18n';
 import { shortcutsFor } from '../../navigation/registry';
 import { tabsFor } from '../../navigation/tabs';
@@ -15,6 +15,7 @@ export function ShortcutGrid() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const user = useMe();
+  const wide = useLargeText();
   const tabs: string[] = tabsFor(user);
   const onHome = shortcutsFor(user).filter(({ onHomeFor }) =>
     onHomeFor?.some(role => user.roles.includes(role)),
@@ -31,7 +32,7 @@ export function ShortcutGrid() {
           <Card
             key={label}
             onPress={() => navigation.dispatch(CommonActions.navigate(route))}
-            style={styles.tile}
+            style={[styles.tile, wide ? styles.half : styles.third]}
           >
             <IconDisc icon={icon} />
             <Text variant="caption" centered>
@@ -45,8 +46,9 @@ export function ShortcutGrid() {
 }
 
 const styles = StyleSheet.create({
+  third: { flexBasis: '30%', maxWidth: '32%' },
+  half: { flexBasis: '45%', maxWidth: '49%' },
   tile: {
-    flexBasis: '30%',
     flexGrow: 1,
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -14,7 +14,7 @@ export interface Option<Value> {
 }
 
 interface GroupProps extends FieldProps {
-  /** `scroll` keeps to one line, as filters do; `segments` shares the width equally. */
+  /** `scroll` keeps to one line, as filters do; `segments` fills the width. */
   layout?: 'wrap' | 'scroll' | 'segments';
 }
 
@@ -76,7 +76,7 @@ function Group({
     <View
       role={role}
       aria-label={field.label}
-      style={[styles.group, layout === 'wrap' && styles.wrap]}
+      style={[styles.group, layout !== 'scroll' && styles.wrap]}
     >
       {children}
     </View>
@@ -143,5 +143,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     borderWidth: 1.5,
   },
-  segment: { flex: 1, paddingHorizontal: spacing.xs },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { ChevronRight, type LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { sizes, spacing, useTheme, type Tone } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
 import { Text } from '../text/Text';
@@ -31,6 +32,7 @@ export function ListRow({
   ...rest
 }: ListRowProps) {
   const { colors, tones } = useTheme();
+  const stacked = useLargeText() && !!trailing && !rest.role;
   const content = (
     <>
       {Icon ? <Icon size={sizes.icon} color={tones[tone ?? 'info'].text} /> : leading}
@@ -43,8 +45,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {stacked && <View style={styles.below}>{trailing}</View>}
       </View>
-      {trailing ?? (onPress && <ChevronRight size={18} color={colors.muted} />)}
+      {!stacked && (trailing ?? (onPress && <ChevronRight size={18} color={colors.muted} />))}
     </>
   );
   return onPress ? (
@@ -67,4 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  below: { flexDirection: 'row', marginTop: spacing.xs },
 });

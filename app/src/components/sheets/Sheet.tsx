@@ -78,7 +78,7 @@ function OpenSheet({ title, onClose, footer, body = 'scroll', children }: SheetP
           ]}
         >
           <View style={styles.header}>
-            <Text variant="heading" role="heading" style={styles.fill}>
+            <Text variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
               {title}
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />

@@ -35,7 +35,7 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignedOutRo
   return (
     <Page
       header={
-        <Row style={styles.header}>
+        <Row wrap style={styles.header}>
           <Button
             compact
             variant="quiet"
