@@ -35,11 +35,17 @@ const slice = createSlice({
         (passing, index) => index < RECENT_PASSINGS || needsGuard(passing),
       );
     },
+    passingSeen: (state, { payload }: PayloadAction<Passing>) => {
+      state.passings = state.passings.map(passing =>
+        isSamePassing(passing, payload) ? { ...passing, seen: true } : passing,
+      );
+    },
     passingDropped: (state, { payload }: PayloadAction<Passing>) => {
       state.passings = state.passings.filter(passing => !isSamePassing(passing, payload));
     },
   },
 });
 
-export const { gateChosen, directionChosen, passingsNoted, passingDropped } = slice.actions;
+export const { gateChosen, directionChosen, passingsNoted, passingSeen, passingDropped } =
+  slice.actions;
 export const gate = persisted(slice, { schoolData: true });

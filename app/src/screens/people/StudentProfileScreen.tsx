@@ -2,6 +2,7 @@ import { ClipboardCheck, Pencil } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, Page, QueryView, SectionHeading } from '../../components';
+import { FaceSection } from '../../components/faces/FaceSection';
 import { EditStudentSheet } from '../../components/people/EditStudentSheet';
 import { ListSections } from '../../components/people/ListSections';
 import { RollActions } from '../../components/people/RollActions';
@@ -30,6 +31,7 @@ export function StudentProfileScreen({ navigation, route }: ScreenProps<'Student
         {student => (
           <>
             <StudentSummary student={student} />
+            {isAdmin && <FaceSection studentId={studentId} />}
             <ListSections studentId={studentId} />
             <SectionHeading title={t('student.records')} />
             <Card rows>

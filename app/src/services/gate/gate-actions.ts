@@ -5,11 +5,10 @@ import { passingsNoted } from '../../redux/gate-slice';
 import type { AppThunk } from '../../redux/store';
 import { newClientId } from '../../utils/client-id';
 import { callApi } from '../api';
-import { online } from '../network/connection';
 import { enqueue } from '../sync';
 import { serverNow } from '../time/server-clock';
 import { signalDoubt, signalPassings } from './gate-signals';
-import { atTheGate, slowLink } from './link-quality';
+import { tryAtOnce } from './link-quality';
 import type { Passing } from './passing';
 
 /** Where the guard stands, and which way children are going. */
@@ -32,8 +31,9 @@ export interface PickRequest {
 const stamp = () => ({ clientId: newClientId(), at: serverNow().toISOString() });
 
 const announce =
-  (passings: Passing[]): AppThunk =>
+  (results: Omit<Passing, 'notedAt'>[]): AppThunk =>
   dispatch => {
+    const passings = results.map(passing => ({ ...passing, notedAt: Date.now() }));
     dispatch(passingsNoted(passings));
     signalPassings(passings);
   };
@@ -44,9 +44,7 @@ export const scanFace =
   async dispatch => {
     const scan = stamp();
     const body = { ...post, ...sample, clientId: scan.clientId };
-    const answer = await atTheGate(options => callApi(gateApi.scan, { body }, options)).catch(
-      () => null,
-    );
+    const answer = await tryAtOnce(options => callApi(gateApi.scan, { body }, options));
     if (!answer?.matched) {
       signalDoubt();
       return { reason: answer?.doubt ?? 'no_answer', shortlist: answer?.shortlist ?? [], scan };
@@ -57,20 +55,13 @@ export const scanFace =
     return null;
   };
 
-async function sendAtOnce(scans: Passing['scan'][]) {
-  if (!online.get() || slowLink.get()) {
-    return null;
-  }
-  const body = { events: scans.map(scan => ({ ...scan, canAsk: true })) };
-  return atTheGate(options => callApi(attendanceApi.record, { body }, options)).catch(() => null);
-}
-
 const record =
-  (unsent: Omit<Passing, 'result'>[]): AppThunk<Promise<void>> =>
+  (unsent: Pick<Passing, 'student' | 'scan' | 'others'>[]): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     // Read first: a session that ends during the call must not cost the school these scans.
     const schoolId = getState().session.user?.schoolId;
-    const answer = await sendAtOnce(unsent.map(passing => passing.scan));
+    const body = { events: unsent.map(({ scan }) => ({ ...scan, canAsk: true })) };
+    const answer = await tryAtOnce(options => callApi(attendanceApi.record, { body }, options));
     if (!answer) {
       const work = unsent.map(({ student, scan }) => ({
         kind: 'gateEvent' as const,
@@ -95,8 +86,8 @@ export function logByHand(post: Post, students: GateStudent[], standsFor?: PickR
   );
 }
 
-export const answerQuestion = ({ result: _, ...passing }: Passing, type: Direction) =>
-  record([{ ...passing, scan: { ...passing.scan, type, confirmed: true } }]);
+export const answerQuestion = ({ student, scan, others }: Passing, type: Direction) =>
+  record([{ student, others, scan: { ...scan, type, confirmed: true } }]);
 
 /** Always through the queue, where it follows a scan that is still waiting. */
 export const undoPassing =
@@ -105,5 +96,5 @@ export const undoPassing =
     const { studentId, gateId, clientId: undoes } = passing.scan;
     const body = { ...stamp(), studentId, gateId, type: 'undo' as const, undoes };
     dispatch(enqueue([{ kind: 'gateEvent', label: passing.student.name, body }]));
-    dispatch(passingsNoted([{ ...passing, result: { outcome: 'undone', clientId: undoes } }]));
+    dispatch(announce([{ ...passing, result: { outcome: 'undone', clientId: undoes } }]));
   };

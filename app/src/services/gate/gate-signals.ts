@@ -22,7 +22,7 @@ export const signalDoubt = (): void => buzz(2, 200);
 export function signalPassings(passings: Passing[]): void {
   if (passings.some(isStop)) {
     buzz(3, 500);
-  } else if (passings.some(one => needsGuard(one) || one.result.outcome === 'rejected')) {
+  } else if (passings.some(needsGuard)) {
     signalDoubt();
   } else {
     buzz(1, 100);

@@ -2,6 +2,7 @@ import { SECOND } from '@school-safety/core/common';
 import { gateApi } from '@school-safety/core/matching';
 import { observable } from '../../utils/observable';
 import { callApi, isUnreachable } from '../api';
+import { online } from '../network/connection';
 
 /** A queue of children cannot wait for the usual ten seconds. */
 const SLOW_CALL = 4 * SECOND;
@@ -10,17 +11,22 @@ const QUICK_CALL = 2 * SECOND;
 /** Set by one slow call at the gate, and cleared by a quick heartbeat. */
 export const slowLink = observable(false);
 
-/** Makes a call that a child is waiting on. */
-export async function atTheGate<Answer>(
+export const isLinkPoor = (): boolean => slowLink.get() || !online.get();
+
+/** Makes a call that a child is waiting on. Null means that the gate must manage without it. */
+export async function tryAtOnce<Answer>(
   call: (options: { timeout: number }) => Promise<Answer>,
-): Promise<Answer> {
+): Promise<Answer | null> {
+  if (isLinkPoor()) {
+    return null;
+  }
   try {
     return await call({ timeout: SLOW_CALL });
   } catch (error) {
     if (isUnreachable(error)) {
       slowLink.set(true);
     }
-    throw error;
+    return null;
   }
 }
 

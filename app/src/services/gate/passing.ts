@@ -8,8 +8,10 @@ export interface Passing {
   result: EventResult | { outcome: 'queued' };
   /** The next likeliest, when a face was matched. */
   others?: Likeness[];
-  /** The guard has seen the stop and let the exit stand. */
-  stopSeen?: boolean;
+  /** When the result came, by the phone's own clock. */
+  notedAt: number;
+  /** The guard has read the stop or the refusal. */
+  seen?: boolean;
 }
 
 export const passingKey = ({ scan }: Passing): string => `${scan.clientId} ${scan.studentId}`;
@@ -23,8 +25,9 @@ export const isStop = ({ student, scan, result }: Passing): boolean =>
     ? scan.type === 'exit' && student.needsGuardian
     : result.outcome === 'logged' && result.verdict === 'stop';
 
+/** Such a passing holds the scanner until the guard deals with it. */
 export const needsGuard = (passing: Passing): boolean =>
-  passing.result.outcome === 'ask' || (isStop(passing) && !passing.stopSeen);
+  !passing.seen && (['ask', 'rejected'].includes(passing.result.outcome) || isStop(passing));
 
 export const canUndo = ({ result }: Passing): boolean =>
   result.outcome === 'logged' || result.outcome === 'queued';

@@ -5,3 +5,4 @@ export { default as people } from './people.json';
 export { default as gate } from './gate.json';
 export { default as setup } from './setup.json';
 export { default as office } from './office.json';
+export { default as faces } from './faces.json';

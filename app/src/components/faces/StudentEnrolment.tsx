@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { GateStudent } from '@school-safety/core/matching';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet, Page, QueryView } from '..';
+import { toFailure, type ApiFailure } from '../../services/api';
+import { useEnrolFaceMutation, useGetStudentFaceQuery } from '../../services/faces/faces-api';
+import { showToast } from '../../services/feedback/toasts';
+import { ConsentStep } from './ConsentStep';
+import { ThreePhotos, type Photos } from './ThreePhotos';
+
+interface StudentEnrolmentProps {
+  studentId: string;
+  onEnrolled: () => void;
+  /** For going through a class. */
+  onSkip?: () => void;
+  onBack?: () => void;
+}
+
+/** One student's page: consent if it is missing, then three photos. */
+export function StudentEnrolment({ studentId, onEnrolled, onSkip, onBack }: StudentEnrolmentProps) {
+  const { t } = useTranslation('faces');
+  const navigation = useNavigation();
+  const params = { studentId };
+  const query = useGetStudentFaceQuery({ params });
+  const [enrol] = useEnrolFaceMutation();
+  const [clash, setClash] = useState<{ photos: Photos; values: ApiFailure['values'] }>();
+  const student = query.currentData?.student;
+
+  async function save({ name }: GateStudent, photos: Photos, lookalikeId?: string) {
+    await enrol({ params, body: { ...photos, lookalikeId } }).unwrap();
+    showToast({ tone: 'good', title: t('enrol.done', { name }) });
+    onEnrolled();
+  }
+
+  const saveOrWarn = (who: GateStudent, photos: Photos) =>
+    save(who, photos).catch(error => {
+      const { code, values } = toFailure(error);
+      if (code !== 'face_already_enrolled') {
+        throw error;
+      }
+      setClash({ photos, values });
+    });
+
+  return (
+    <Page
+      title={student?.name ?? t('enrol.title')}
+      subtitle={student && [student.className, student.admissionNo].filter(Boolean).join(' · ')}
+      onBack={onBack}
+      actions={onSkip && <Button compact variant="quiet" label={t('enrol.skip')} onPress={onSkip} />}
+    >
+      <QueryView query={query}>
+        {face =>
+          face.faceStatus === 'none' ? (
+            <ConsentStep
+              key={face.guardians.length}
+              face={face}
+              onOpenProfile={() => navigation.navigate('StudentProfile', params)}
+            />
+          ) : (
+            <ThreePhotos
+              question={t('enrol.question', { name: face.student.name })}
+              onSave={photos => saveOrWarn(face.student, photos)}
+            />
+          )
+        }
+      </QueryView>
+      {clash && student && (
+        <ConfirmSheet
+          title={t('enrol.clash.title')}
+          message={t('enrol.clash.message', {
+            other: clash.values?.name,
+            className: clash.values?.className,
+            name: student.name,
+          })}
+          confirmLabel={t('enrol.clash.confirm')}
+          onConfirm={() => save(student, clash.photos, String(clash.values?.lookalikeId))}
+          onClose={() => setClash(undefined)}
+        />
+      )}
+    </Page>
+  );
+}
