@@ -15,6 +15,7 @@ export function useGateDirection(calendar: GateRoster['calendar']) {
   const stands = choice?.day === day && choice.timetable === timetable;
   return {
     direction: stands ? choice.direction : timetable,
-    switchTo: (direction: Direction) => void dispatch(directionChosen({ direction, day, timetable })),
+    switchTo: (direction: Direction) =>
+      void dispatch(directionChosen({ direction, day, timetable })),
   };
 }

@@ -62,7 +62,9 @@ export function useManualPick(roster: GateStudent[], shortlist: Likeness[]) {
       setChosen(others);
     } else {
       // A shortlist is for one face, so a second tap there corrects the first.
-      setChosen(group === LIKELIEST ? [student] : [...others, student].slice(0, MAX_EVENTS_PER_BATCH));
+      setChosen(
+        group === LIKELIEST ? [student] : [...others, student].slice(0, MAX_EVENTS_PER_BATCH),
+      );
     }
   }
 

@@ -24,7 +24,7 @@ export function useScanner(post: Post) {
   const today = useToday();
   const { dayOf } = useTimeFormat();
   const passings = useAppSelector(state => state.gate.passings).filter(
-    ({ scan }) => dayOf(scan.at) === today,
+    passing => dayOf(passing.scan.at) === today,
   );
   const [pick, setPick] = useState<PickRequest | null>(null);
   const [matching, setMatching] = useState(0);

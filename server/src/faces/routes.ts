@@ -22,7 +22,9 @@ const NOW_AND_THEN = { limit: { count: 30, windowMs: HOUR } };
 export const facesFeature: Feature = {
   routes: [
     route(gateApi.scan, AT_THE_GATE, ({ ctx, caller, body }) => scanFace(ctx, caller, body)),
-    route(gateApi.roster, AT_THE_GATE, ({ ctx, caller, query }) => readRoster(ctx, caller.staff, query.classId)),
+    route(gateApi.roster, AT_THE_GATE, ({ ctx, caller, query }) =>
+      readRoster(ctx, caller.staff, query.classId),
+    ),
     route(gateApi.heartbeat, AT_THE_GATE, async ({ ctx, caller, params }) => {
       await touchGate(ctx, caller.staff.schoolId, params.gateId);
       return DONE;

@@ -63,7 +63,13 @@ export function ClassEnrolment({ initialClassId }: ClassEnrolmentProps) {
           <QueryView
             query={roster}
             isEmpty={() => students.length === 0}
-            empty={<EmptyState icon={Users} title={t('enrol.noStudents')} message={t('enrol.addFirst')} />}
+            empty={
+              <EmptyState
+                icon={Users}
+                title={t('enrol.noStudents')}
+                message={t('enrol.addFirst')}
+              />
+            }
           >
             {() => (
               <List
@@ -92,7 +98,9 @@ export function ClassEnrolment({ initialClassId }: ClassEnrolmentProps) {
         </>
       ) : (
         <QueryView query={school}>
-          {() => <EmptyState icon={School} title={t('enrol.noClasses')} message={t('enrol.addFirst')} />}
+          {() => (
+            <EmptyState icon={School} title={t('enrol.noClasses')} message={t('enrol.addFirst')} />
+          )}
         </QueryView>
       )}
     </Page>

@@ -17,7 +17,10 @@ interface ConsentStepProps {
 }
 
 /** The school's record of a consent given outside the app. */
-export function ConsentStep({ face: { student, consent, guardians }, onOpenProfile }: ConsentStepProps) {
+export function ConsentStep({
+  face: { student, consent, guardians },
+  onOpenProfile,
+}: ConsentStepProps) {
   const { t } = useTranslation('faces');
   const { date, dayOf } = useTimeFormat();
   const [record] = useRecordConsentMutation();
@@ -51,7 +54,10 @@ export function ConsentStep({ face: { student, consent, guardians }, onOpenProfi
         control={form.control}
         name="guardianshipId"
         label={t('consent.who')}
-        options={guardians.map(({ guardianshipId, name }) => ({ value: guardianshipId, label: name }))}
+        options={guardians.map(({ guardianshipId, name }) => ({
+          value: guardianshipId,
+          label: name,
+        }))}
       />
       <FormChips
         control={form.control}

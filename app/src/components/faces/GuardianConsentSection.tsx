@@ -27,7 +27,11 @@ export function GuardianConsentSection({ studentId }: GuardianConsentSectionProp
             {face.faceStatus === 'none' ? (
               <Button label={t('guardian.give')} onPress={() => setSheet('give')} />
             ) : (
-              <Button variant="secondary" label={t('guardian.read')} onPress={() => setSheet('read')} />
+              <Button
+                variant="secondary"
+                label={t('guardian.read')}
+                onPress={() => setSheet('read')}
+              />
             )}
           </ConsentCard>
         )}

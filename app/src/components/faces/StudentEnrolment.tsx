@@ -47,7 +47,9 @@ export function StudentEnrolment({ studentId, onEnrolled, onSkip, onBack }: Stud
       title={student?.name ?? t('enrol.title')}
       subtitle={student && [student.className, student.admissionNo].filter(Boolean).join(' · ')}
       onBack={onBack}
-      actions={onSkip && <Button compact variant="quiet" label={t('enrol.skip')} onPress={onSkip} />}
+      actions={
+        onSkip && <Button compact variant="quiet" label={t('enrol.skip')} onPress={onSkip} />
+      }
     >
       <QueryView query={query}>
         {face =>

@@ -74,7 +74,12 @@ export function ThreePhotos({ question, initialFacing, onSave }: ThreePhotosProp
         </Stack>
         {problem}
         <Button label={t('photos.save')} busy={busy} onPress={() => save(first)} />
-        <Button variant="secondary" label={t('photos.again')} disabled={busy} onPress={startAgain} />
+        <Button
+          variant="secondary"
+          label={t('photos.again')}
+          disabled={busy}
+          onPress={startAgain}
+        />
       </>
     );
   }

@@ -1,4 +1,8 @@
-import { DEFAULT_MATCH_THRESHOLD, MAX_STRANGER_RATE, type FaceHealth } from '@school-safety/core/matching';
+import {
+  DEFAULT_MATCH_THRESHOLD,
+  MAX_STRANGER_RATE,
+  type FaceHealth,
+} from '@school-safety/core/matching';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Row, Text } from '..';
 import { useTimeFormat } from '../../hooks';

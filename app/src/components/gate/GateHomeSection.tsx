@@ -35,7 +35,11 @@ export function GateHomeSection() {
             ? describeError(error)
             : t('common:loading')}
       </Text>
-      <Button icon={ScanFace} label={t('home.open')} onPress={() => navigation.navigate('Scanner')} />
+      <Button
+        icon={ScanFace}
+        label={t('home.open')}
+        onPress={() => navigation.navigate('Scanner')}
+      />
     </Card>
   );
 }
@@ -43,5 +47,7 @@ export function GateHomeSection() {
 function DirectionBadge({ calendar }: Pick<GateRoster, 'calendar'>) {
   const { t } = useTranslation('gate');
   const { direction } = useGateDirection(calendar);
-  return <Badge tone="good" icon={DIRECTION_ICONS[direction]} label={t(`direction.${direction}`)} />;
+  return (
+    <Badge tone="good" icon={DIRECTION_ICONS[direction]} label={t(`direction.${direction}`)} />
+  );
 }

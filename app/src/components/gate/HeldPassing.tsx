@@ -46,7 +46,12 @@ export function HeldPassing({ passing }: HeldPassingProps) {
         tone="warning"
         icon={CircleHelp}
         title={t(`questions.${question}.title`)}
-        message={[t(`questions.${question}.message`), last && t(`questions.last.${last.direction}`, { time: time(last.at) })].filter(Boolean).join(' ')}
+        message={[
+          t(`questions.${question}.message`),
+          last && t(`questions.last.${last.direction}`, { time: time(last.at) }),
+        ]
+          .filter(Boolean)
+          .join(' ')}
       >
         {ANSWERS[question].map(direction => (
           <Button

@@ -81,7 +81,10 @@ export function ManualPickSheet(props: ManualPickSheetProps) {
         key={pick.group}
         data={pick.students}
         extraData={pick}
-        numColumns={Math.max(2, Math.floor(Math.min(width, sizes.content) / TILE_WIDTH / fontScale))}
+        numColumns={Math.max(
+          2,
+          Math.floor(Math.min(width, sizes.content) / TILE_WIDTH / fontScale),
+        )}
         keyExtractor={student => student.id}
         renderItem={({ item }) => (
           <StudentTile

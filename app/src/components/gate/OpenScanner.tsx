@@ -46,7 +46,9 @@ export function OpenScanner({ gate, roster }: OpenScannerProps) {
       return <Banner icon={Hourglass} message={t('matching')} />;
     }
     return (
-      link !== 'good' && <Banner tone="warning" title={t(`link.${link}`)} message={t('link.hint')} />
+      link !== 'good' && (
+        <Banner tone="warning" title={t(`link.${link}`)} message={t('link.hint')} />
+      )
     );
   }
 
@@ -58,7 +60,11 @@ export function OpenScanner({ gate, roster }: OpenScannerProps) {
       actions={
         <>
           <SyncBadge />
-          <IconButton icon={History} label={t('recent.title')} onPress={() => setShowsRecent(true)} />
+          <IconButton
+            icon={History}
+            label={t('recent.title')}
+            onPress={() => setShowsRecent(true)}
+          />
           <ChangeGateButton />
         </>
       }

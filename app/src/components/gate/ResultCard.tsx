@@ -25,7 +25,12 @@ export function ResultCard({ passing }: ResultCardProps) {
   }, [headline, student.name, notedAt]);
 
   return (
-    <Row role="status" testID="scan-result" gap="md" style={[styles.card, { backgroundColor: solid }]}>
+    <Row
+      role="status"
+      testID="scan-result"
+      gap="md"
+      style={[styles.card, { backgroundColor: solid }]}
+    >
       <Avatar name={student.name} photoUrl={student.photoUrl} size={96} />
       <View style={styles.texts}>
         <Row>

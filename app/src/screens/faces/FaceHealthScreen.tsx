@@ -62,7 +62,11 @@ export function FaceHealthScreen({ navigation }: ScreenProps<'FaceHealth'>) {
           onPress={() => navigation.navigate('Students', { missing: 'consent' })}
         />
       </Row>
-      <Button icon={Camera} label={t('enrol.title')} onPress={() => navigation.navigate('Enrolment')} />
+      <Button
+        icon={Camera}
+        label={t('enrol.title')}
+        onPress={() => navigation.navigate('Enrolment')}
+      />
     </Stack>
   );
 
