@@ -12,6 +12,16 @@ const STUDENT_ROUTES: Record<string, RouteName | null> = {
   blocked_person_proposed: 'StudentProfile',
   pickup_list_added: null,
   pickup_list_removed: null,
+  pickup_released: 'PickupCode',
+};
+
+/** Notices that lead to the screen where their reader acts on them. */
+const WORK_ROUTES: Record<string, RouteName> = {
+  early_pickup_asked: 'Board',
+  uncollected: 'Board',
+  volunteer_applied: 'Volunteers',
+  volunteer_verified: 'VolunteerHub',
+  volunteer_revoked: 'VolunteerHub',
 };
 
 type Target = [route: RouteName, params: object];
@@ -31,6 +41,10 @@ export function targetOf({
   }
   if (journeyId) {
     return ['Journey', { journeyId }];
+  }
+  const workRoute = WORK_ROUTES[kind];
+  if (workRoute) {
+    return [workRoute, {}];
   }
   const { [kind]: route = 'ChildView' } = STUDENT_ROUTES;
   return studentId && route ? [route, { studentId }] : null;
