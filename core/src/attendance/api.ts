@@ -64,7 +64,7 @@ export const childToday = pupil.extend({
   schoolName: z.string(),
   timeZone: z.string(),
   link: z.enum(['guardian', 'collector', 'student']),
-  /** Null for a collector, who may not read the child's attendance. */
+  /** Null for a collector, who may not read the child's attendance, and before admission. */
   today: attendanceDay.nullable(),
 });
 export type ChildToday = z.infer<typeof childToday>;

@@ -28,7 +28,7 @@ export interface PageKey {
 export type NewEvent = Pick<StoredEvent, 'clientId' | 'type' | 'source' | 'at' | 'recordedBy'> &
   Partial<Pick<StoredEvent, 'confirmed' | 'undoes' | 'gateId' | 'confidence' | 'reason'>>;
 
-const keyOf = ({ studentId, day }: PageKey) => `${studentId} ${day}`;
+export const keyOf = ({ studentId, day }: PageKey) => `${studentId} ${day}`;
 
 /** One student's day, open for more events. */
 export class Page {

@@ -56,6 +56,7 @@ export interface AttendanceTables {
     day: string;
     /** When the sweep must next look at this day. */
     dueAt: Date | null;
+    nextCutOff: Date | null;
     /** The hours or the calendar changed, so every student's day must be derived again. */
     replanned: Generated<boolean>;
     warned: Generated<boolean>;

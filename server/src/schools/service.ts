@@ -1,5 +1,6 @@
 import { DAY, after, type BodyOf } from '@school-safety/core/common';
 import { schoolProblems, type School, type schoolsApi } from '@school-safety/core/schools';
+import { followNewHours } from '../attendance/school-days';
 import { audit } from '../audit/record';
 import type { Context, Reader } from '../platform/context';
 import type { Db } from '../platform/database';
@@ -65,6 +66,7 @@ export const updateSchool = (
 ): Promise<School> =>
   transact(ctx, async work => {
     await work.db.updateTable('schools').set(settings).where('id', '=', schoolId).execute();
+    await followNewHours(work, schoolId, settings);
     await audit(work, { schoolId, actorId: userId, action: 'school.changed' });
     return readSchool(work, schoolId);
   });

@@ -1,9 +1,11 @@
 import { DAY, MINUTE, after, dayOf } from '@school-safety/core/common';
+import { refileDays } from '../attendance/enrolment-changes';
 import type { Sweep } from '../platform/feature';
 import { transact, type Work } from '../platform/work';
 
-export async function applyMove({ db }: Work, studentId: string, classId: string, _on: string) {
-  await db
+export async function applyMove(work: Work, studentId: string, classId: string, on: string) {
+  await refileDays(work, studentId, classId, on);
+  await work.db
     .updateTable('students')
     .set({ classId, nextClassId: null, nextClassOn: null })
     .where('id', '=', studentId)

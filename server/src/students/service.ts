@@ -3,6 +3,7 @@ import { dayOf, type BodyOf } from '@school-safety/core/common';
 import { guardianProblems } from '@school-safety/core/guardians';
 import { studentProblems, type Student, type studentsApi } from '@school-safety/core/students';
 import { userIdOf } from '../accounts/queries';
+import { followEnrolment } from '../attendance/enrolment-changes';
 import { audit } from '../audit/record';
 import type { AuditDetails } from '../audit/tables';
 import { isBlocked } from '../guardians/blocks';
@@ -72,6 +73,7 @@ const changeStudent = (
     await lockStudent(work.db, studentId);
     const student = await studentFor(work, caller, studentId, ['admin']);
     const details = await change(work, student);
+    await followEnrolment(work, student);
     await audit(work, {
       schoolId: student.schoolId,
       actorId: caller.userId,

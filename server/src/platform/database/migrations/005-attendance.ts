@@ -83,6 +83,7 @@ export const attendance = statements(`
     school_id uuid not null references schools,
     day date not null,
     due_at timestamptz,
+    next_cut_off timestamptz,
     replanned boolean not null default false,
     warned boolean not null default false,
     held boolean not null default false,
