@@ -1,14 +1,18 @@
 import { sql } from 'kysely';
+import type { Db } from '../platform/database';
+import { anyOf } from '../platform/sql';
 import type { Work } from '../platform/work';
 import { rederive } from './ledger';
 
-/** Files a student's days under their new class, from the day of the move on. */
-export async function refileDays({ db }: Work, studentId: string, classId: string, on: string) {
+/** Files students' days under the class that they are now in, from the day of the move on. */
+export async function refileDays(db: Db, studentIds: string[], fromDay: string): Promise<void> {
   await db
     .updateTable('attendanceDays')
-    .set({ classId })
-    .where('studentId', '=', studentId)
-    .where('day', '>=', on)
+    .from('students')
+    .set(row => ({ classId: row.ref('students.classId') }))
+    .whereRef('students.id', '=', 'attendanceDays.studentId')
+    .where('studentId', '=', anyOf(studentIds))
+    .where('day', '>=', fromDay)
     .execute();
 }
 

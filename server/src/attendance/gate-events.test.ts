@@ -31,7 +31,7 @@ it('tells every guardian and collector of an entry, and of the exit', async () =
   ]);
   expect(await Promise.all(others.map(heard))).toEqual([['entered'], ['entered']]);
 
-  expect(await scan('14:05')).toMatchObject({ outcome: 'logged', direction: 'exit' });
+  expect(await scan('14:05')).toMatchObject({ direction: 'exit', verdict: 'stop' });
   expect(await heard(driver.person)).toEqual(['exited']);
 });
 

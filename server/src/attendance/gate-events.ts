@@ -13,9 +13,11 @@ import {
 import { dayOf } from '@school-safety/core/common';
 import { isOnRoll } from '@school-safety/core/students';
 import { audit } from '../audit/record';
+import { reviewExits, reviewUndoneExits } from '../pickup/exits';
 import type { StaffCaller } from '../platform/http/route';
 import type { Work } from '../platform/work';
 import { openLedger, type Ledger, type Page } from './ledger';
+import type { StoredEvent } from './tables';
 
 interface Timed {
   event: GateEvent;
@@ -93,6 +95,36 @@ function resultOn(page: Page, clientId: string): EventResult {
   return { outcome: 'logged', clientId, direction, at: event.at.toISOString(), late, verdict };
 }
 
+const isExit = (result: EventResult): result is Extract<EventResult, { outcome: 'logged' }> =>
+  result.outcome === 'logged' && result.direction === 'exit';
+
+async function followUndos(
+  work: Work,
+  { userId, staff: { schoolId } }: StaffCaller,
+  pages: Page[],
+) {
+  const isUndo = (event: StoredEvent) => event.type === 'undo';
+  const undone = pages.filter(page => page.added.some(isUndo));
+  const entries = undone.flatMap(page => page.added.filter(isUndo));
+  await audit(
+    work,
+    entries.map(({ studentId, day, gateId }) => ({
+      schoolId,
+      actorId: userId,
+      action: 'attendance.scan_undone',
+      studentId,
+      details: { day, gateId },
+    })),
+  );
+  const exits = undone.flatMap(page => {
+    const { standing } = page.derive();
+    return page.stored.filter(event => event.type === 'exit' && !standing.includes(event));
+  });
+  if (exits.length > 0) {
+    await reviewUndoneExits(work, schoolId, exits);
+  }
+}
+
 /** Records scans and undos with a fixed number of statements, and gives a result for each. */
 export async function recordGateEvents(
   work: Work,
@@ -111,19 +143,17 @@ export async function recordGateEvents(
   const entered = batch.map(timed => ({ timed, to: enter(ledger, caller, timed, work.now) }));
   await ledger.save(timely.map(timed => timed.gateId).filter(id => ledger.gateNames.has(id)));
 
-  const undos = ledger.pages.flatMap(page => page.added).filter(event => event.type === 'undo');
-  await audit(
-    work,
-    undos.map(({ studentId, day, gateId }) => ({
-      schoolId,
-      actorId: caller.userId,
-      action: 'attendance.scan_undone',
-      studentId,
-      details: { day, gateId },
-    })),
-  );
+  await followUndos(work, caller, ledger.pages);
 
-  return entered.map(({ timed, to }) =>
-    'outcome' in to ? to : resultOn(to, timed.event.clientId),
+  const results = entered.map(({ timed, to }) => ({
+    ...timed,
+    result: 'outcome' in to ? to : resultOn(to, timed.event.clientId),
+  }));
+  const exits = results.flatMap(({ result, ...timed }) =>
+    isExit(result) ? { ...timed, at: new Date(result.at) } : [],
+  );
+  const stopped = await reviewExits(work, schoolId, exits);
+  return results.map(({ result, studentId }) =>
+    isExit(result) && stopped.has(studentId) ? { ...result, verdict: 'stop' } : result,
   );
 }

@@ -1,4 +1,5 @@
 export { loadCalendar } from './calendar-queries';
+export { refileDays } from './enrolment-changes';
 export { recordGateEvents } from './gate-events';
 export { confirmPresent, logHandoverExits, undoHandoverExit } from './handovers';
 export { lockStudents } from './ledger-queries';

@@ -68,7 +68,7 @@ export const sendLeaveNote = (
     }
     const { id } = await db
       .insertInto('leaveNotes')
-      .values({ ...note, schoolId, studentId })
+      .values({ ...note, schoolId, studentId, sentBy: caller.userId })
       .returning('id')
       .executeTakeFirstOrThrow();
     await addToEachDay(work, student, note, {

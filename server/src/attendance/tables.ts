@@ -50,6 +50,7 @@ export interface AttendanceTables {
     fromDay: string;
     toDay: string;
     reason: string;
+    sentBy: string | null;
   };
   schoolDays: {
     schoolId: string;

@@ -3,13 +3,13 @@ import { refileDays } from '../attendance/enrolment-changes';
 import type { Sweep } from '../platform/feature';
 import { transact, type Work } from '../platform/work';
 
-export async function applyMove(work: Work, studentId: string, classId: string, on: string) {
-  await refileDays(work, studentId, classId, on);
-  await work.db
+export async function applyMove({ db }: Work, studentId: string, classId: string, on: string) {
+  await db
     .updateTable('students')
     .set({ classId, nextClassId: null, nextClassOn: null })
     .where('id', '=', studentId)
     .execute();
+  await refileDays(db, [studentId], on);
 }
 
 export const plannedMoves: Sweep = {

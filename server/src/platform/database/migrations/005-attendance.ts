@@ -74,10 +74,12 @@ export const attendance = statements(`
     from_day date not null,
     to_day date not null,
     reason text not null,
+    sent_by uuid references users on delete set null,
     check (from_day <= to_day),
     foreign key (school_id, student_id) references students (school_id, id)
   );
   create index on leave_notes (student_id, to_day);
+  create index on leave_notes (sent_by);
 
   create table school_days (
     school_id uuid not null references schools,
