@@ -6,9 +6,9 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
-import { accountsApi } from '@school-safety/core/accounts';
 import type { Person } from '@school-safety/server/testing/person';
 import { createWorld, type World } from '@school-safety/server/testing/world';
+import { signedInStorage } from '@school-safety/tools/demo/browser-session';
 
 const previewDir = fileURLToPath(new URL('../../dist/preview', import.meta.url));
 
@@ -20,24 +20,6 @@ export interface PhoneOptions extends BrowserContextOptions {
 
 /** Opens the app on a phone of its own: signed in as the person, or else freshly installed. */
 export type OpenApp = (person?: Person, options?: PhoneOptions) => Promise<Page>;
-
-/** A slice as redux-persist leaves it in MMKV's browser storage. */
-const persisted = (slice: string, state: object) => ({
-  name: `school-safety\\persist:${slice}`,
-  value: JSON.stringify(
-    Object.fromEntries(Object.entries(state).map(([key, value]) => [key, JSON.stringify(value)])),
-  ),
-});
-
-async function signedInStorage(world: World, person: Person, themeMode: string) {
-  // A session of its own: a refresh token shared with the test would count as stolen.
-  const phone = await world.signIn({ phone: person.phone });
-  return [
-    persisted('session', { user: await phone.call(accountsApi.getMe) }),
-    persisted('preferences', { themeMode, permissionsExplained: true }),
-    { name: 'school-safety.tokens', value: JSON.stringify(phone.tokens) },
-  ];
-}
 
 export const test = base.extend<{ world: World; openApp: OpenApp }>({
   world: async ({}, use) => {
