@@ -1,6 +1,5 @@
 import { MINUTE, SECOND } from '../common';
 
-export const EMERGENCY_NUMBER = '112';
 export const SOS_COUNTDOWN = 5 * SECOND;
 export const PING_INTERVAL = 10 * SECOND;
 

@@ -51,3 +51,6 @@ export const coordinatesOf = ({ lat, lng }: Point): string => `${lat.toFixed(5)}
 /** A link that any phone opens, for a text message. */
 export const mapLinkOf = (place: Point): string =>
   `https://maps.google.com/?q=${coordinatesOf(place)}`;
+
+export const isInside = ({ lat, lng }: Point, { south, west, north, east }: Bounds): boolean =>
+  lat >= south && lat <= north && lng >= west && lng <= east;

@@ -5,6 +5,7 @@ import { encodeRoute } from '../geo';
 import {
   afterConfirming,
   afterFix,
+  arrivalAt,
   checkDue,
   isOffRoute,
   nextCheckAt,
@@ -129,4 +130,11 @@ test('a polyline is refused unless it holds 2 to 22 real places', () => {
   expect(accepts(Array(23).fill(ROUTE[0]))).toBe(false);
   expect(accepts([ROUTE[0], { lat: 95, lng: 0 }])).toBe(false);
   fc.assert(fc.property(fc.string(), typed => void routePolyline.safeParse(typed)));
+});
+
+test('an arrival time after midnight is tomorrow, and one just missed is not', () => {
+  const lateEvening = new Date('2027-01-06T23:30:00+05:30');
+  const at = time => arrivalAt(time, lateEvening, 'Asia/Kolkata');
+  expect(at('00:15')).toEqual(after(lateEvening, 45 * MINUTE));
+  expect(at('23:25')).toEqual(after(lateEvening, -5 * MINUTE));
 });

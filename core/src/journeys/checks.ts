@@ -34,7 +34,7 @@ export const isValidArrival = (arrival: Date, now: Date): boolean =>
   arrival > now && arrival.getTime() - now.getTime() <= MAX_JOURNEY;
 
 export const startProgress = (start: Point, now: Date): Progress => ({
-  lastFixAt: 0,
+  lastFixAt: now.getTime() - 1,
   restingPlace: start,
   movedAt: now.getTime(),
   offRoute: null,

@@ -67,7 +67,7 @@ export const messagesApi = {
     method: 'GET',
     path: '/messages/correspondents',
     summary: "Find whom the caller may write to, by a student's or parent's name",
-    query: z.object({ search: text(100).default('') }),
+    query: z.object({ search: text(100).default(''), studentId: id.optional() }),
     response: z.object({ correspondents: z.array(correspondent) }),
   }),
   openThread: endpoint({

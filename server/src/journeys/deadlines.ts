@@ -41,7 +41,7 @@ async function escalate(work: Work, journeyId: string): Promise<void> {
     .executeTakeFirstOrThrow();
   const alertId = await raisePersonalAlert(work, traveller, { kind: 'journey', fix });
   await endJourney(work, journeyId, { state: 'escalated', alertId });
-  escalated(work, [traveller], {}, { alertId });
+  escalated(work, [traveller], {}, { alertId, journeyId });
 }
 
 /** Asks the check that is due on a locked journey, or fires the SOS if one went unanswered. */

@@ -23,7 +23,8 @@ export async function erasePings(db: Db, trail: Trail, id: string): Promise<void
 /** A column: the fix measured last, whatever the order in which the pings arrived. */
 export const newestFix = (trail: Trail, idColumn: string) => sql<Fix | null>`(
   select json_build_object('lat', lat, 'lng', lng, 'accuracy', accuracy, 'at', ${isoOf('at')})
-  from location_pings where ${sql.ref(trail)} = ${sql.ref(idColumn)} order by at desc limit 1)`;
+  from location_pings where ${sql.ref(trail)} = ${sql.ref(idColumn)}
+  order by at desc, position desc limit 1)`;
 
 /** An instant inside JSON, which PostgreSQL would otherwise write in its session's zone. */
 export const isoOf = (column: string) =>

@@ -20,7 +20,7 @@ export const messagesFeature: Feature = {
       correspondents: await findCorrespondents(
         readerOf(ctx),
         await party(ctx, caller),
-        query.search,
+        query,
       ),
     })),
     route(api.openThread, ['participant'], async ({ ctx, caller, body }) =>

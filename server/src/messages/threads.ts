@@ -65,8 +65,9 @@ function correspondentsOf({ db, now }: Reader, party: Party) {
     );
 }
 
-export const findCorrespondents = (reader: Reader, party: Party, search: string) =>
+export const findCorrespondents = (reader: Reader, party: Party, { search, studentId }: QueryOf<typeof messagesApi.findCorrespondents>) =>
   correspondentsOf(reader, party)
+.where(row => studentId ? row('students.id', '=', studentId) : row.lit(true))
     .where(row =>
       row('students.name', 'ilike', containing(search)).or(
         'guardianships.name',

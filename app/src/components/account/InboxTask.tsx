@@ -2,6 +2,7 @@ import { noticesApi } from '@school-safety/core/notices';
 import { useEffect } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
 import { api, callApi } from '../../services/api';
+import { tagsChangedBy } from '../../services/notices/changed-tags';
 import { onNotificationPressed } from '../../services/notices/device-notifications';
 import { readInbox, type InboxReader } from '../../services/notices/inbox';
 import { openNotice } from '../../services/notices/open-notice';
@@ -16,7 +17,7 @@ export function InboxTask() {
     const reader: InboxReader = {
       canShow: canShowNotices,
       show(notices) {
-        dispatch(api.util.invalidateTags(['live']));
+        dispatch(api.util.invalidateTags(tagsChangedBy(notices)));
         return showNotices(notices);
       },
     };

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Bell, MessageCircle } from 'lucide-react-native';
+import { Bell } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe, useOnline, useTimeFormat, useToday } from '../../hooks';
 import { spacing, useTheme } from '../../themes';
 import { Avatar, IconButton, Row, Stack, Text, Touchable } from '..';
+import { MessagesButton } from '../messages/MessagesButton';
 
 export function GreetingBar() {
   const { t } = useTranslation(['common', 'account']);
@@ -36,13 +37,7 @@ export function GreetingBar() {
         label={t('tabs.Notices')}
         onPress={() => navigation.navigate('Notices')}
       />
-      {hasMessages && (
-        <IconButton
-          icon={MessageCircle}
-          label={t('tabs.Messages')}
-          onPress={() => navigation.navigate('Messages')}
-        />
-      )}
+      {hasMessages && <MessagesButton />}
     </Row>
   );
 }

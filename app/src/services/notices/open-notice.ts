@@ -33,6 +33,9 @@ export function targetOf({
   journeyId,
   studentId,
 }: NoticeData): Target | null {
+  if (kind.startsWith('volunteer_')) {
+    return [kind === 'volunteer_applied' ? 'Volunteers' : 'VolunteerHub', {}];
+  }
   if (alertId) {
     return ['Alert', { alertId }];
   }

@@ -6,3 +6,4 @@ export { default as gate } from './gate.json';
 export { default as setup } from './setup.json';
 export { default as office } from './office.json';
 export { default as faces } from './faces.json';
+export { default as safety } from './safety.json';

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Thread } from '@school-safety/core/messages';
+import { useTranslation } from 'react-i18next';
+import { useTimeFormat, useToday } from '../../hooks';
+import { Card, Row, Stack, Text } from '..';
+import { headingOf } from './thread-words';
+import { UnreadCount } from './UnreadCount';
+
+export function ThreadCard({ thread }: { thread: Thread }) {
+  const { t } = useTranslation('safety');
+  const navigation = useNavigation();
+  const format = useTimeFormat();
+  const { id: threadId, unread, lastText, lastAt } = thread;
+  const { title, subtitle } = headingOf(thread);
+  const day = format.dayOf(lastAt);
+  const when = day === useToday() ? format.time(lastAt) : format.day(day);
+  return (
+    <Card
+      accessibilityLabel={[title, subtitle, t('messages.unread', { unread }), lastText].join(', ')}
+      onPress={() => navigation.navigate('Thread', { threadId })}
+    >
+      <Row>
+        <Stack grow gap="none">
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption" muted>
+            {`${subtitle} · ${when}`}
+          </Text>
+          <Text muted={unread === 0} numberOfLines={1}>
+            {lastText}
+          </Text>
+        </Stack>
+        <UnreadCount count={unread} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,25 @@
+import { PING_INTERVAL, isPersonalAlert } from '@school-safety/core/alerts';
+import { useTranslation } from 'react-i18next';
+import { EmergencyCallButton, Page, QueryView } from '../../components';
+import { AlertActions } from '../../components/alerts/AlertActions';
+import { AlertDetails } from '../../components/alerts/AlertDetails';
+import { usePolling } from '../../hooks';
+import { useAlertQuery } from '../../services/safety/alerts-api';
+import type { ScreenProps } from '../../types/navigation';
+
+export function AlertScreen({ route: { params } }: ScreenProps<'Alert'>) {
+  const { t } = useTranslation('safety');
+  const query = useAlertQuery({ params }, usePolling(PING_INTERVAL / 2));
+  const alert = query.currentData;
+  const isOpen = alert?.resolvedAt === null;
+  const isEmergency = !alert || (isOpen && isPersonalAlert(alert.kind));
+  return (
+    <Page
+      title={t('alert.title')}
+      actions={isEmergency && <EmergencyCallButton compact />}
+      footer={isOpen && <AlertActions alert={alert} />}
+    >
+      <QueryView query={query}>{loaded => <AlertDetails alert={loaded} />}</QueryView>
+    </Page>
+  );
+}
