@@ -49,3 +49,14 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(options => options),
 }));
 jest.mock('react-native-vision-camera-face-detector', () => ({ useFaceDetector: jest.fn() }));
+jest.mock('@react-native-community/geolocation', () => ({
+  setRNConfiguration: jest.fn(),
+  watchPosition: jest.fn(() => 1000),
+  clearWatch: jest.fn(),
+}));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  Polyline: 'Polyline',
+}));

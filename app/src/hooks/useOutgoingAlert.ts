@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
 import { alertQueued, isUnsent, type OutgoingKind } from '../redux/outgoing-alerts-slice';
@@ -11,7 +11,7 @@ export function useOutgoingAlert(kind: OutgoingKind) {
   const latest = useAppSelector(state => state.outgoingAlerts[kind]);
   const [clientId] = useState(() => (isUnsent(latest) ? latest.clientId : newClientId()));
   const outgoing = latest?.clientId === clientId ? latest : undefined;
-  const alertId = outgoing?.alertId;
+  const alertId = useIsFocused() ? outgoing?.alertId : undefined;
   useEffect(() => {
     if (alertId) {
       navigation.dispatch(StackActions.replace('Alert', { alertId }));

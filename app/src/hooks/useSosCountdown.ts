@@ -11,7 +11,10 @@ export function useSosCountdown(onZero: () => void): number {
     const ticks = setInterval(() => setLeft(seconds => Math.max(1, seconds - 1)), SECOND);
     const end = setTimeout(() => finish(), SOS_COUNTDOWN);
     // Timers stop with the screen locked, and nobody can cancel from there anyway.
-    const listener = AppState.addEventListener('change', state => state === 'background' && finish());
+    const listener = AppState.addEventListener(
+      'change',
+      state => state === 'background' && finish(),
+    );
     return () => {
       clearInterval(ticks);
       clearTimeout(end);

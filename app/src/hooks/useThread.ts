@@ -11,7 +11,10 @@ import { usePolling } from './usePolling';
 /** A thread's messages, oldest first, marked as read while they are in front. */
 export function useThread(threadId: string) {
   // Notices bring the other side's messages; polling brings a colleague's.
-  const query = useThreadMessagesInfiniteQuery({ params: { threadId }, query: {} }, usePolling(MINUTE));
+  const query = useThreadMessagesInfiniteQuery(
+    { params: { threadId }, query: {} },
+    usePolling(MINUTE),
+  );
   const pages = query.currentData?.pages;
   const messages = useMemo(() => pages?.flatMap(page => page.items).reverse() ?? [], [pages]);
   const thread = pages?.[0]?.thread;

@@ -17,11 +17,7 @@ export const messagesFeature: Feature = {
       countUnread(ctx.db, await party(ctx, caller)),
     ),
     route(api.findCorrespondents, ['signedIn'], async ({ ctx, caller, query }) => ({
-      correspondents: await findCorrespondents(
-        readerOf(ctx),
-        await party(ctx, caller),
-        query,
-      ),
+      correspondents: await findCorrespondents(readerOf(ctx), await party(ctx, caller), query),
     })),
     route(api.openThread, ['participant'], async ({ ctx, caller, body }) =>
       openThread(readerOf(ctx), await party(ctx, caller), body),

@@ -65,9 +65,13 @@ function correspondentsOf({ db, now }: Reader, party: Party) {
     );
 }
 
-export const findCorrespondents = (reader: Reader, party: Party, { search, studentId }: QueryOf<typeof messagesApi.findCorrespondents>) =>
+export const findCorrespondents = (
+  reader: Reader,
+  party: Party,
+  { search, studentId }: QueryOf<typeof messagesApi.findCorrespondents>,
+) =>
   correspondentsOf(reader, party)
-.where(row => studentId ? row('students.id', '=', studentId) : row.lit(true))
+    .where(row => (studentId ? row('students.id', '=', studentId) : row.lit(true)))
     .where(row =>
       row('students.name', 'ilike', containing(search)).or(
         'guardianships.name',

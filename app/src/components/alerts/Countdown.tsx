@@ -12,7 +12,12 @@ export function Countdown({ onZero, message }: { onZero: () => void; message: st
     <Stack style={styles.stage}>
       <View style={[styles.halo, { backgroundColor: tint }]}>
         <View style={[styles.disc, { backgroundColor: solid }]}>
-          <Text aria-hidden variant="display" allowFontScaling={false} style={[styles.number, { color: onSolid }]}>
+          <Text
+            aria-hidden
+            variant="display"
+            allowFontScaling={false}
+            style={[styles.number, { color: onSolid }]}
+          >
             {seconds}
           </Text>
         </View>

@@ -65,7 +65,7 @@ export function LocationSharingTask() {
   const ownAlerts = alerts.data?.items.filter(({ role }) => role === 'owner') ?? [];
   const journey = journeys.data?.journeys.find(({ mine }) => mine);
 
-  // While an unsent alert or a journey turns into an open alert, neither list may show it.
+  // While a journey turns into an SOS, there is a moment when neither list shows it.
   const isSharing = hasUnsent || ownAlerts.length > 0 || !!journey || onDuty;
   const isUnsure = [alerts, journeys].some(list => list.isFetching || list.isError);
   const [staysAwake, setStaysAwake] = useState(false);
@@ -84,7 +84,10 @@ export function LocationSharingTask() {
     <>
       {staysAwake && <StayAwake />}
       {ownAlerts.map(({ id: alertId }) => (
-        <Pings key={alertId} send={body => callApi(alertsApi.ping, { params: { alertId }, body })} />
+        <Pings
+          key={alertId}
+          send={body => callApi(alertsApi.ping, { params: { alertId }, body })}
+        />
       ))}
       {journey && <Pings key={journey.id} send={body => pingJourney(journey, body)} />}
       {onDuty && (

@@ -34,11 +34,20 @@ export function ContactSheet({ contact, onClose }: ContactSheetProps) {
       onClose={onClose}
       footer={
         contact && (
-          <Button variant="secondary" label={t('common:remove')} onPress={() => setRemoving(true)} />
+          <Button
+            variant="secondary"
+            label={t('common:remove')}
+            onPress={() => setRemoving(true)}
+          />
         )
       }
     >
-      <FormText control={form.control} name="name" label={t('common:name')} autoCapitalize="words" />
+      <FormText
+        control={form.control}
+        name="name"
+        label={t('common:name')}
+        autoCapitalize="words"
+      />
       <FormPhone
         control={form.control}
         name="phone"
@@ -51,7 +60,11 @@ export function ContactSheet({ contact, onClose }: ContactSheetProps) {
           title={t('contacts.removeTitle', { name: contact.name })}
           message={t('contacts.removeMessage')}
           confirmLabel={t('common:remove')}
-          onConfirm={() => remove({ params: { contactId: contact.id } }).unwrap().then(onClose)}
+          onConfirm={() =>
+            remove({ params: { contactId: contact.id } })
+              .unwrap()
+              .then(onClose)
+          }
           onClose={() => setRemoving(false)}
         />
       )}

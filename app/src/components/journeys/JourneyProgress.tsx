@@ -61,7 +61,11 @@ function UnderWay({ journey, routePolyline }: { journey: Journey; routePolyline:
       {location && <FixAge fix={location} />}
       {mine && <TravellerActions journey={journey} />}
       {!mine && location && (
-        <Button variant="secondary" label={t('map.openInMaps')} onPress={() => openInMaps(location)} />
+        <Button
+          variant="secondary"
+          label={t('map.openInMaps')}
+          onPress={() => openInMaps(location)}
+        />
       )}
     </>
   );
@@ -74,7 +78,10 @@ function Ended({ journey: { alertId } }: { journey: Journey }) {
     <Banner
       tone="danger"
       message={t('alert.about.journey')}
-      action={{ label: t('journey.openSos'), onPress: () => navigation.navigate('Alert', { alertId }) }}
+      action={{
+        label: t('journey.openSos'),
+        onPress: () => navigation.navigate('Alert', { alertId }),
+      }}
     />
   ) : (
     <Banner tone="good" message={t('alert.sharingEnded')} />

@@ -17,17 +17,30 @@ interface RouteMapProps extends Omit<ComponentProps<typeof MapPanel>, 'pins'> {
 }
 
 /** A route with its pins, and a warning of the unsafe spots along it. */
-export function RouteMap({ routePolyline, waypoints, destination, traveller, ...map }: RouteMapProps) {
+export function RouteMap({
+  routePolyline,
+  waypoints,
+  destination,
+  traveller,
+  ...map
+}: RouteMapProps) {
   const { t } = useTranslation('safety');
   const query = useReportsNearRouteQuery(routePolyline ? { body: { routePolyline } } : skipToken);
   const reports = (routePolyline && query.data?.reports) || [];
-  const categories = [...new Set(reports.map(({ category }) => t(`places.categories.${category}`)))];
+  const categories = [
+    ...new Set(reports.map(({ category }) => t(`places.categories.${category}`))),
+  ];
   const pins: Pin[] = reports.map(pinOfReport);
   waypoints.forEach((place, index) =>
     pins.push({ id: `via ${index}`, kind: 'waypoint', place, label: t('journey.waypoint') }),
   );
   if (destination) {
-    pins.push({ id: 'to', kind: 'destination', place: destination, label: t('journey.destination') });
+    pins.push({
+      id: 'to',
+      kind: 'destination',
+      place: destination,
+      label: t('journey.destination'),
+    });
   }
   if (traveller) {
     pins.push({ id: 'traveller', kind: 'person', ...traveller });

@@ -14,7 +14,13 @@ interface MapPanelProps extends Partial<Omit<MapCanvasProps, 'frame'>> {
   margin?: number;
 }
 
-export function MapPanel({ focus, margin = 500, pins = [], onAreaChange, ...canvas }: MapPanelProps) {
+export function MapPanel({
+  focus,
+  margin = 500,
+  pins = [],
+  onAreaChange,
+  ...canvas
+}: MapPanelProps) {
   const { colors } = useTheme();
   const frameOfFocus = () => (focus.length > 0 ? boundsAround(focus, margin) : INDIA);
   const [frame, setFrame] = useState(frameOfFocus);

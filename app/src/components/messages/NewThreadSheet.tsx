@@ -4,7 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebounced, useMe } from '../../hooks';
 import { attempt } from '../../services/feedback/toasts';
-import { useCorrespondentsQuery, useOpenThreadMutation } from '../../services/messages/messages-api';
+import {
+  useCorrespondentsQuery,
+  useOpenThreadMutation,
+} from '../../services/messages/messages-api';
 import { ListRow, QueryView, SearchField, Sheet, Text } from '..';
 import { headingOf } from './thread-words';
 
@@ -31,7 +34,9 @@ export function NewThreadSheet({ studentId: about, onClose }: NewThreadSheetProp
 
   return (
     <Sheet title={t('messages.new')} onClose={onClose}>
-      {canSearch && <SearchField label={t('messages.search')} value={typed} onChangeText={setTyped} />}
+      {canSearch && (
+        <SearchField label={t('messages.search')} value={typed} onChangeText={setTyped} />
+      )}
       <QueryView
         query={query}
         isEmpty={({ correspondents }) => correspondents.length === 0}

@@ -18,18 +18,30 @@ export function ReportSheet({ place: { lat, lng }, onSent, onClose }: ReportShee
   const { t } = useTranslation('safety');
   const [report] = useReportPlaceMutation();
   const [clientId] = useState(newClientId);
-  const form = useSchemaForm(placesApi.report.body, { lat, lng, clientId, note: '' }, async body => {
-    await report({ body }).unwrap();
-    showToast({ tone: 'good', title: t('places.thanks') });
-    onSent();
-  });
+  const form = useSchemaForm(
+    placesApi.report.body,
+    { lat, lng, clientId, note: '' },
+    async body => {
+      await report({ body }).unwrap();
+      showToast({ tone: 'good', title: t('places.thanks') });
+      onSent();
+    },
+  );
   return (
-    <FormSheet title={t('places.report')} form={form} submitLabel={t('places.send')} onClose={onClose}>
+    <FormSheet
+      title={t('places.report')}
+      form={form}
+      submitLabel={t('places.send')}
+      onClose={onClose}
+    >
       <FormChips
         control={form.control}
         name="category"
         label={t('places.category')}
-        options={REPORT_CATEGORIES.map(value => ({ value, label: t(`places.categories.${value}`) }))}
+        options={REPORT_CATEGORIES.map(value => ({
+          value,
+          label: t(`places.categories.${value}`),
+        }))}
       />
       <FormText
         multiline

@@ -32,12 +32,22 @@ export function CheckInSheet({ onIssued, onClose }: CheckInSheetProps) {
   const { control } = form;
   const photo = useBinding({ control, name: 'photo' }).input;
   return (
-    <FormSheet title={t('visitors.new')} form={form} submitLabel={t('visitors.issue')} onClose={onClose}>
+    <FormSheet
+      title={t('visitors.new')}
+      form={form}
+      submitLabel={t('visitors.issue')}
+      onClose={onClose}
+    >
       <FormText control={control} name="name" label={t('common:name')} autoCapitalize="words" />
       <FormPhone control={control} name="phone" label={t('common:phone')} />
       <FormText control={control} name="purpose" label={t('visitors.purpose')} />
-      <FormText control={control} name="hostName" label={t('visitors.host')} autoCapitalize="words" />
-      <PhotoField label={t('visitors.photo')} {...photo} />
+      <FormText
+        control={control}
+        name="hostName"
+        label={t('visitors.host')}
+        autoCapitalize="words"
+      />
+      <PhotoField label={t('visitors.photo')} {...photo} value={form.watch('photo')} />
       {blocked && (
         <ConfirmSheet
           danger

@@ -33,7 +33,12 @@ export function PassSheet({ visitor, onClose }: { visitor: Visitor; onClose: () 
         <>
           <Button label={t('common:done')} onPress={onClose} />
           {!outAt && (
-            <Button variant="secondary" label={t('visitors.checkOut')} busy={isLoading} onPress={closePass} />
+            <Button
+              variant="secondary"
+              label={t('visitors.checkOut')}
+              busy={isLoading}
+              onPress={closePass}
+            />
           )}
         </>
       }

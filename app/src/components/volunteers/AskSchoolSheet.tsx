@@ -34,7 +34,9 @@ export function AskSchoolSheet({ onClose }: { onClose: () => void }) {
                 title={name}
                 subtitle={city}
                 disabled={isLoading}
-                onPress={async () => (await attempt(ask({ body: { schoolId } }).unwrap())) && onClose()}
+                onPress={async () =>
+                  (await attempt(ask({ body: { schoolId } }).unwrap())) && onClose()
+                }
               />
             ))
           }

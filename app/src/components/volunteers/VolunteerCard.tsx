@@ -17,7 +17,10 @@ interface VolunteerCardProps {
   onDecide: (decision: Decision) => void;
 }
 
-export function VolunteerCard({ volunteer: { name, phone, status }, onDecide }: VolunteerCardProps) {
+export function VolunteerCard({
+  volunteer: { name, phone, status },
+  onDecide,
+}: VolunteerCardProps) {
   const { t } = useTranslation('safety');
   return (
     <Card tone={STATUS_TONES[status]}>

@@ -26,7 +26,13 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
       <QueryView
         query={query}
         isEmpty={() => messages.length === 0}
-        empty={<EmptyState icon={MessageCircle} title={t('messages.none')} message={t('messages.notUrgent')} />}
+        empty={
+          <EmptyState
+            icon={MessageCircle}
+            title={t('messages.none')}
+            message={t('messages.notUrgent')}
+          />
+        }
       >
         {() => (
           <List

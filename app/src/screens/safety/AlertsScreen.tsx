@@ -28,7 +28,11 @@ export function AlertsScreen() {
         keyExtractor={alert => alert.id}
         renderItem={({ item }) => <AlertCard alert={item} />}
         empty={
-          <EmptyState icon={ShieldCheck} title={t(`alerts.${show}.none`)} message={t('alerts.hint')} />
+          <EmptyState
+            icon={ShieldCheck}
+            title={t(`alerts.${show}.none`)}
+            message={t('alerts.hint')}
+          />
         }
       />
     </Page>

@@ -29,7 +29,11 @@ export function ContactsScreen() {
         query={query}
         isEmpty={({ contacts }) => contacts.length === 0}
         empty={
-          <EmptyState icon={UsersRound} title={t('contacts.none')} message={t('contacts.purpose')} />
+          <EmptyState
+            icon={UsersRound}
+            title={t('contacts.none')}
+            message={t('contacts.purpose')}
+          />
         }
       >
         {({ contacts }) => (

@@ -2,7 +2,14 @@ import { alertsApi } from '@school-safety/core/alerts';
 import { School } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { EmergencyCallButton, EmptyState, FormText, Page, SubmitButton, Text } from '../../components';
+import {
+  EmergencyCallButton,
+  EmptyState,
+  FormText,
+  Page,
+  SubmitButton,
+  Text,
+} from '../../components';
 import { UnsentAlertPage } from '../../components/alerts/UnsentAlertPage';
 import { LocationOffBanner } from '../../components/map/LocationOffBanner';
 import { useMe, useSchemaForm } from '../../hooks';

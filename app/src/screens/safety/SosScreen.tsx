@@ -1,5 +1,3 @@
-import { isSameEmergency, isSos } from '@school-safety/core/alerts';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmergencyCallButton, Page } from '../../components';
 import { Countdown } from '../../components/alerts/Countdown';
@@ -8,9 +6,7 @@ import { useMe } from '../../hooks';
 import { useLiveFix } from '../../hooks/useLiveFix';
 import { useOutgoingAlert } from '../../hooks/useOutgoingAlert';
 import { showToast } from '../../services/feedback/toasts';
-import { useOpenAlerts } from '../../services/safety/alerts-api';
 import { useContactsQuery } from '../../services/safety/contacts-api';
-import { serverNow } from '../../services/time/server-clock';
 import type { ScreenProps } from '../../types/navigation';
 
 export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
@@ -18,21 +14,8 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
   const { staff, studentId } = useMe();
   const { outgoing, raise } = useOutgoingAlert('sos');
   const hasNoContacts = useContactsQuery().data?.contacts.length === 0;
-  const openAlerts = useOpenAlerts().data?.items;
-  const [runningId] = useState(
-    () =>
-      openAlerts?.find(
-        ({ role, kind, createdAt }) =>
-          role === 'owner' && isSos(kind) && isSameEmergency(createdAt, serverNow()),
-      )?.id,
-  );
   // The countdown is the time that the phone has to find itself.
   useLiveFix();
-  useEffect(() => {
-    if (runningId && !outgoing) {
-      navigation.replace('Alert', { alertId: runningId });
-    }
-  }, [navigation, outgoing, runningId]);
 
   function cancel() {
     navigation.goBack();
@@ -54,7 +37,7 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
       }
     >
       <Countdown
-        onZero={() => navigation.isFocused() && raise()}
+        onZero={raise}
         message={t(hasNoContacts && !staff && !studentId ? 'sos.nobodyToTell' : 'sos.willTell')}
       />
     </Page>

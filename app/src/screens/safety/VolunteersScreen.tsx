@@ -21,10 +21,17 @@ export function VolunteersScreen() {
         query={query}
         keyExtractor={volunteer => volunteer.userId}
         renderItem={({ item }) => (
-          <VolunteerCard volunteer={item} onDecide={decision => setPending({ ...item, decision })} />
+          <VolunteerCard
+            volunteer={item}
+            onDecide={decision => setPending({ ...item, decision })}
+          />
         )}
         empty={
-          <EmptyState icon={HeartHandshake} title={t('volunteers.none')} message={t('volunteers.noneHint')} />
+          <EmptyState
+            icon={HeartHandshake}
+            title={t('volunteers.none')}
+            message={t('volunteers.noneHint')}
+          />
         }
       />
       {pending && (

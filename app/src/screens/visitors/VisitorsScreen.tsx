@@ -3,7 +3,16 @@ import type { Visitor } from '@school-safety/core/visitors';
 import { IdCard, Plus, TriangleAlert } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, Button, Chips, EmptyState, ListRow, Page, PagedList } from '../../components';
+import {
+  Avatar,
+  Badge,
+  Button,
+  Chips,
+  EmptyState,
+  ListRow,
+  Page,
+  PagedList,
+} from '../../components';
 import { CheckInSheet } from '../../components/visitors/CheckInSheet';
 import { PassSheet } from '../../components/visitors/PassSheet';
 import { usePolling, useTimeFormat } from '../../hooks';
@@ -41,12 +50,21 @@ export function VisitorsScreen() {
             title={item.name}
             subtitle={`${item.hostName} · ${format.dayAndTime(item.inAt)}`}
             trailing={
-              <Badge label={item.passCode} {...(item.flagged && { tone: 'danger', icon: TriangleAlert })} />
+              <Badge
+                label={item.passCode}
+                {...(item.flagged && { tone: 'danger', icon: TriangleAlert })}
+              />
             }
             onPress={() => setSheet(item)}
           />
         )}
-        empty={<EmptyState icon={IdCard} title={t(`visitors.${show}.none`)} message={t('visitors.hint')} />}
+        empty={
+          <EmptyState
+            icon={IdCard}
+            title={t(`visitors.${show}.none`)}
+            message={t('visitors.hint')}
+          />
+        }
       />
       {sheet === 'new' && <CheckInSheet onIssued={setSheet} onClose={close} />}
       {typeof sheet === 'object' && <PassSheet visitor={sheet} onClose={close} />}

@@ -1,8 +1,5 @@
 import { AppState, Platform } from 'react-native';
-import notifee, {
-  AndroidForegroundServiceType,
-  AndroidImportance,
-} from 'react-native-notify-kit';
+import notifee, { AndroidForegroundServiceType, AndroidImportance } from 'react-native-notify-kit';
 import { i18n } from '../../i18n';
 import { checkPermission } from '../permissions/permissions';
 

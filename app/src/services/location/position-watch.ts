@@ -8,7 +8,10 @@ import type { Reading } from './reading';
  */
 export function watchPosition(onReading: (reading: Reading) => void): () => void {
   // Android's own provider is GPS alone, which gives nothing indoors. It remains the fallback.
-  Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'playServices' });
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    locationProvider: 'playServices',
+  });
   const id = Geolocation.watchPosition(
     // iOS marks an invalid position with a negative accuracy.
     reading => reading.coords.accuracy >= 0 && onReading(reading),

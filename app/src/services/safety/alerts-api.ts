@@ -1,4 +1,4 @@
-import { alertsApi } from '@school-safety/core/alerts';
+import { alertsApi, type AlertSummary } from '@school-safety/core/alerts';
 import { api, mutation, pagedQuery, query } from '../api';
 
 const alerts = api.injectEndpoints({
@@ -25,3 +25,9 @@ const OPEN = { query: { show: 'open', limit: 200 } } as const;
 
 export const useOpenAlerts = (options?: { pollingInterval: number }) =>
   alerts.useOpenAlertsQuery(OPEN, options);
+
+/** Lists an alert at once, so that its pings wait for no second answer over a bad network. */
+export const listAsOpen = (alert: AlertSummary) =>
+  alerts.util.updateQueryData('openAlerts', OPEN, list => {
+    list.items = [alert, ...list.items.filter(({ id }) => id !== alert.id)];
+  });

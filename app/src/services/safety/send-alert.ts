@@ -13,6 +13,7 @@ import { draftText } from '../device/hand-offs';
 import { showToast } from '../feedback/toasts';
 import { lastFix } from '../location/follow-location';
 import { serverNow } from '../time/server-clock';
+import { listAsOpen } from './alerts-api';
 import { selectContacts } from './contacts-api';
 
 /** Opens the phone's own SMS app with a call for help. */
@@ -41,6 +42,7 @@ export const sendOutgoingAlert =
     try {
       const body = { kind, clientId, note, ...lastFix.get() };
       const alert = await callApi(alertsApi.raise, { body });
+      dispatch(listAsOpen(alert));
       dispatch(api.util.invalidateTags(['alerts']));
       dispatch(alertProgressed({ ...outgoing, alertId: alert.id }));
       if (alert.textsWithheld) {
