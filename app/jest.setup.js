@@ -60,3 +60,7 @@ jest.mock('react-native-maps', () => ({
   Marker: 'Marker',
   Polyline: 'Polyline',
 }));
+jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
+  activate: jest.fn(),
+  deactivate: jest.fn(),
+}));

@@ -37,8 +37,10 @@ export function useScanner(post: Post) {
     return () => clearTimeout(timer);
   }, [shown]);
 
+  const clearResult = () => setClearedAt(Date.now() - 1);
+
   async function scan(sample: FaceSample) {
-    setClearedAt(Date.now() - 1);
+    clearResult();
     setMatching(count => count + 1);
     const request = await dispatch(scanFace(post, sample));
     setMatching(count => count - 1);
@@ -46,6 +48,7 @@ export function useScanner(post: Post) {
   }
 
   async function logPicked(students: GateStudent[]) {
+    clearResult();
     await dispatch(logByHand(post, students, pick?.scan));
     // Without a link every child is picked by hand, so the list stays up.
     setPick(isLinkPoor() ? BY_HAND : null);

@@ -12,7 +12,7 @@ import { transact, type Work } from '../platform/work';
 import { staffOf } from '../schools/queries';
 import { lockStudent, type AccessedStudent } from '../students/access';
 import { changeFace } from './change-face';
-import { consentGiven, consentWithdrawn } from './notices';
+import { consentGiven, consentWithdrawn, consentWithdrawnForStaff } from './notices';
 import { consentingGuardians } from './student-face';
 import { noteFacesChanged } from './student-index';
 
@@ -154,15 +154,10 @@ export const withdrawConsent = (ctx: Context, caller: Caller, studentId: string)
     if (await forgetStudentFace(work, studentId, caller.userId)) {
       const { schoolId } = student;
       const admins = await staffOf(work.db, schoolId, ['admin']);
-      consentWithdrawn(
-        work,
-        [
-          ...(await otherGuardians(work, student, caller)),
-          ...admins.filter(admin => admin.userId !== caller.userId),
-        ],
-        { child: student.name },
-        { schoolId, studentId },
-      );
+      const otherAdmins = admins.filter(admin => admin.userId !== caller.userId);
+      const guardians = await otherGuardians(work, student, caller);
+      consentWithdrawn(work, guardians, { child: student.name }, { schoolId, studentId });
+      consentWithdrawnForStaff(work, otherAdmins, { child: student.name }, { schoolId, studentId });
     }
   });
 

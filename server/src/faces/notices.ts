@@ -18,8 +18,7 @@ export const consentGiven = defineNotice({
   },
 });
 
-export const consentWithdrawn = defineNotice({
-  kind: 'face_consent_withdrawn',
+const withdrawal = {
   tone: 'info',
   sms: 'never',
   en: {
@@ -34,6 +33,12 @@ export const consentWithdrawn = defineNotice({
     title: 'সম্মতি ফিরিয়ে নেওয়া হয়েছে',
     body: '{{child}}-এর মুখের তথ্য মুছে ফেলা হয়েছে। এখন থেকে হাজিরা হাতে নেওয়া হবে।',
   },
+} as const;
+
+export const consentWithdrawn = defineNotice({ ...withdrawal, kind: 'face_consent_withdrawn' });
+export const consentWithdrawnForStaff = defineNotice({
+  ...withdrawal,
+  kind: 'face_consent_withdrawn_staff',
 });
 
 export const thresholdRaised = defineNotice({

@@ -20,6 +20,7 @@ export function ClassEnrolment({ initialClassId }: ClassEnrolmentProps) {
   const classes = useClassOptions();
   const [chosenClassId, setClassId] = useState(initialClassId);
   const [studentId, setStudentId] = useState<string>();
+  const [lastEnrolled, setLastEnrolled] = useState<string>();
   const classId = chosenClassId ?? classes[0]?.value;
   const roster = useGetClassRosterQuery(classId ? { query: { classId } } : skipToken);
   const students = roster.currentData?.students ?? [];
@@ -27,16 +28,22 @@ export function ClassEnrolment({ initialClassId }: ClassEnrolmentProps) {
   const next = students
     .slice(students.findIndex(({ id }) => id === studentId) + 1)
     .find(({ faceStatus }) => faceStatus !== 'enrolled');
-  const advance = () => setStudentId(next?.id);
+
+  function open(id: string | undefined, justEnrolled?: string) {
+    setStudentId(id);
+    setLastEnrolled(justEnrolled);
+  }
+  const advance = () => open(next?.id);
 
   if (studentId) {
     return (
       <StudentEnrolment
         key={studentId}
         studentId={studentId}
-        onEnrolled={advance}
+        note={lastEnrolled && t('enrol.done', { name: lastEnrolled })}
+        onEnrolled={name => open(next?.id, name)}
         onSkip={advance}
-        onBack={() => setStudentId(undefined)}
+        onBack={() => open(undefined)}
       />
     );
   }
@@ -89,7 +96,7 @@ export function ClassEnrolment({ initialClassId }: ClassEnrolmentProps) {
                     title={item.name}
                     subtitle={item.admissionNo ?? undefined}
                     trailing={<FaceStatusBadge status={item.faceStatus} />}
-                    onPress={() => setStudentId(item.id)}
+                    onPress={() => open(item.id)}
                   />
                 )}
               />

@@ -1,7 +1,8 @@
 import type { StudentFace } from '@school-safety/core/matching';
+import { Trash2 } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ConfirmSheet, Text } from '..';
+import { Card, ConfirmSheet, ListRow, Text } from '..';
 import { useTimeFormat } from '../../hooks';
 import { useWithdrawConsentMutation } from '../../services/faces/faces-api';
 import { FACE_TONES, FaceStatusBadge } from './FaceStatusBadge';
@@ -43,7 +44,12 @@ export function ConsentCard({ face, children }: ConsentCardProps) {
       )}
       {children}
       {faceStatus !== 'none' && (
-        <Button variant="quiet" label={t('withdraw.action')} onPress={() => setWithdrawing(true)} />
+        <ListRow
+          icon={Trash2}
+          tone="danger"
+          title={t('withdraw.action')}
+          onPress={() => setWithdrawing(true)}
+        />
       )}
       <ConfirmSheet
         danger

@@ -1,24 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GateStudent } from '@school-safety/core/matching';
+import { Check } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, Page, QueryView } from '..';
+import { Badge, Button, ConfirmSheet, Page, QueryView } from '..';
 import { toFailure, type ApiFailure } from '../../services/api';
 import { useEnrolFaceMutation, useGetStudentFaceQuery } from '../../services/faces/faces-api';
-import { showToast } from '../../services/feedback/toasts';
 import { ConsentStep } from './ConsentStep';
 import { ThreePhotos, type Photos } from './ThreePhotos';
 
 interface StudentEnrolmentProps {
   studentId: string;
-  onEnrolled: () => void;
+  /** News of the student before, such as that they were enrolled. */
+  note?: string;
+  onEnrolled: (name: string) => void;
   /** For going through a class. */
   onSkip?: () => void;
   onBack?: () => void;
 }
 
 /** One student's page: consent if it is missing, then three photos. */
-export function StudentEnrolment({ studentId, onEnrolled, onSkip, onBack }: StudentEnrolmentProps) {
+export function StudentEnrolment(props: StudentEnrolmentProps) {
+  const { studentId, note, onEnrolled, onSkip, onBack } = props;
   const { t } = useTranslation('faces');
   const navigation = useNavigation();
   const params = { studentId };
@@ -29,8 +32,7 @@ export function StudentEnrolment({ studentId, onEnrolled, onSkip, onBack }: Stud
 
   async function save({ name }: GateStudent, photos: Photos, lookalikeId?: string) {
     await enrol({ params, body: { ...photos, lookalikeId } }).unwrap();
-    showToast({ tone: 'good', title: t('enrol.done', { name }) });
-    onEnrolled();
+    onEnrolled(name);
   }
 
   const saveOrWarn = (who: GateStudent, photos: Photos) =>
@@ -51,6 +53,7 @@ export function StudentEnrolment({ studentId, onEnrolled, onSkip, onBack }: Stud
         onSkip && <Button compact variant="quiet" label={t('enrol.skip')} onPress={onSkip} />
       }
     >
+      {!!note && <Badge tone="good" icon={Check} label={note} />}
       <QueryView query={query}>
         {face =>
           face.faceStatus === 'none' ? (
@@ -69,6 +72,7 @@ export function StudentEnrolment({ studentId, onEnrolled, onSkip, onBack }: Stud
       </QueryView>
       {clash && student && (
         <ConfirmSheet
+          danger
           title={t('enrol.clash.title')}
           message={t('enrol.clash.message', {
             other: clash.values?.name,

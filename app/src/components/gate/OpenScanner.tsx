@@ -40,7 +40,8 @@ export function OpenScanner({ gate, roster }: OpenScannerProps) {
 
   function overlay() {
     if (shown) {
-      return <ResultCard passing={shown} />;
+      const together = scanner.passings.filter(({ notedAt }) => notedAt === shown.notedAt);
+      return <ResultCard passing={shown} companions={together.length - 1} />;
     }
     if (scanner.isMatching) {
       return <Banner icon={Hourglass} message={t('matching')} />;

@@ -6,12 +6,16 @@ import { usePassingSummary } from '../../hooks/usePassingSummary';
 import type { Passing } from '../../services/gate/passing';
 import { radius, spacing, useTheme } from '../../themes';
 
+const LONG_NAME = 22;
+
 interface ResultCardProps {
   passing: Passing;
+  /** How many others were picked with this child. */
+  companions: number;
 }
 
 /** Solid and large, to be read at arm's length in sunlight. */
-export function ResultCard({ passing }: ResultCardProps) {
+export function ResultCard({ passing, companions }: ResultCardProps) {
   const { t } = useTranslation('gate');
   const { student, scan, notedAt } = passing;
   const { headline, tone, icon: Icon } = usePassingSummary(passing);
@@ -43,11 +47,16 @@ export function ResultCard({ passing }: ResultCardProps) {
             {headline}
           </Text>
         </Row>
-        <Text variant="title" numberOfLines={2} maxFontSizeMultiplier={1.2} style={{ color }}>
+        <Text
+          variant={student.name.length > LONG_NAME ? 'heading' : 'title'}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.2}
+          style={{ color }}
+        >
           {student.name}
         </Text>
         <Text variant="strong" maxFontSizeMultiplier={1.4} style={{ color }}>
-          {student.className} · {how}
+          {student.className} · {companions > 0 ? t('result.more', { number: companions }) : how}
         </Text>
       </View>
     </Row>

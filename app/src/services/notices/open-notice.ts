@@ -10,6 +10,7 @@ const STUDENT_ROUTES: Record<string, RouteName | null> = {
   guardian_photo_declined: 'PickupList',
   guardian_photo_proposed: 'StudentProfile',
   blocked_person_proposed: 'StudentProfile',
+  face_consent_withdrawn_staff: 'StudentProfile',
   pickup_list_added: null,
   pickup_list_removed: null,
   pickup_released: 'PickupCode',
@@ -22,6 +23,12 @@ const WORK_ROUTES: Record<string, RouteName> = {
   volunteer_applied: 'Volunteers',
   volunteer_verified: 'VolunteerHub',
   volunteer_revoked: 'VolunteerHub',
+};
+
+/** Notices about the whole school. */
+const SCHOOL_ROUTES: Record<string, RouteName> = {
+  face_threshold_raised: 'FaceHealth',
+  face_twins_found: 'FaceHealth',
 };
 
 type Target = [route: RouteName, params: object];
@@ -48,6 +55,10 @@ export function targetOf({
   const workRoute = WORK_ROUTES[kind];
   if (workRoute) {
     return [workRoute, {}];
+  }
+  const schoolRoute = SCHOOL_ROUTES[kind];
+  if (schoolRoute) {
+    return [schoolRoute, {}];
   }
   const { [kind]: route = 'ChildView' } = STUDENT_ROUTES;
   return studentId && route ? [route, { studentId }] : null;

@@ -1,0 +1,9 @@
+import native from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
+import { keepAwake } from './keep-awake';
+
+test('the screen is held on until it is released', () => {
+  const release = keepAwake();
+  expect([native.activate.mock.calls.length, native.deactivate.mock.calls.length]).toEqual([1, 0]);
+  release();
+  expect(native.deactivate).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,152 @@
+import { gateEvent } from '@school-safety/core/attendance';
+import { translateCode } from '../../i18n';
+import { signedOut } from '../../redux/persistence';
+import { selectPending, selectRefused } from '../../redux/sync-slice';
+import { fakeServer, problem } from '../../testing/fake-server';
+import { signInAsGuard, startApp } from '../../testing/start-app';
+import { online } from '../network/connection';
+import { deviceStorage } from '../storage/device-storage';
+import { enqueue, startSync, syncFailure, syncNow } from '.';
+import storedQueue from './stored-queue-0.1.json';
+
+let store, persistor, stop;
+
+const scan = clientId => ({ kind: 'gateEvent', label: clientId, body: { clientId } });
+const labels = select => select(store.getState()).map(item => item.label);
+const sentIds = requests =>
+  requests.flatMap(({ body }) => body.events?.map(one => one.clientId) ?? []);
+const pass = milliseconds => jest.advanceTimersByTimeAsync(milliseconds);
+
+const accept = ({ body }) => ({
+  data: {
+    results: body.events.map(({ clientId }) =>
+      clientId === 'bad' ? { outcome: 'rejected', reason: 'not_on_roll' } : { outcome: 'logged' },
+    ),
+  },
+});
+
+async function restart() {
+  stop?.();
+  await persistor?.flush();
+  ({ store, persistor } = await startApp());
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  deviceStorage.clearAll();
+  persistor = undefined;
+  await restart();
+  await signInAsGuard(store, 'school');
+});
+afterEach(() => stop?.());
+
+test('field case 9: of three with one bad, two are saved, the bad one is shown and the queue moves on', async () => {
+  const requests = fakeServer(accept);
+  stop = startSync(store);
+  store.dispatch(enqueue(['a', 'bad', 'c'].map(scan)));
+  await pass(0);
+  store.dispatch(enqueue([scan('d')]));
+  await pass(120_000);
+
+  expect(sentIds(requests)).toEqual(['a', 'bad', 'c', 'd']);
+  expect(labels(selectPending)).toEqual([]);
+  const [refused, ...others] = selectRefused(store.getState());
+  expect([refused.label, others]).toEqual(['bad', []]);
+  expect(translateCode([refused.refusal])).toMatch('not on the roll');
+});
+
+test('an item that makes the server refuse its whole batch is singled out', async () => {
+  fakeServer(request =>
+    sentIds([request]).includes('poison') ? problem(400, 'invalid_request') : accept(request),
+  );
+  store.dispatch(enqueue(['a', 'b', 'poison', 'd', 'e'].map(scan)));
+  stop = startSync(store);
+  await pass(0);
+  expect([labels(selectPending), labels(selectRefused)]).toEqual([[], ['poison']]);
+});
+
+test('field case 10: 3,000 queued scans survive a restart, and are each sent once, in order', async () => {
+  const ids = Array.from({ length: 3000 }, (_, index) => `scan-${index}`);
+  store.dispatch(enqueue(ids.map(scan)));
+  await restart();
+  expect(labels(selectPending)).toEqual(ids);
+
+  const requests = fakeServer(accept);
+  stop = startSync(store);
+  await pass(0);
+  expect(sentIds(requests)).toEqual(ids);
+  expect(requests).toHaveLength(15);
+  await restart();
+  expect(labels(selectPending)).toEqual([]);
+});
+
+test.each([
+  ['no network', () => undefined],
+  ['a server fault', () => problem(500, 'internal')],
+  ['a role that may not send it', () => problem(403, 'forbidden')],
+  ['an answer that skips it', () => ({ data: { results: [] } })],
+])('with %s it is kept, and tried less and less often', async (_, answer) => {
+  const requests = fakeServer(answer);
+  stop = startSync(store);
+  store.dispatch(enqueue([scan('a')]));
+  await pass(2000);
+  expect(requests).toHaveLength(2);
+  await pass(598_000);
+  expect(requests.length).toBeGreaterThan(12);
+  expect(requests.length).toBeLessThan(20);
+  expect(labels(selectPending)).toEqual(['a']);
+  expect(syncFailure.get()).not.toBeNull();
+});
+
+test.each([
+  ['the network returns', () => online.set(true)],
+  ['the guard asks', syncNow],
+])('the wait ends when %s', async (_, wake) => {
+  fakeServer(() => undefined);
+  stop = startSync(store);
+  store.dispatch(enqueue([scan('a')]));
+  await pass(300_000);
+  fakeServer(accept);
+  wake();
+  await pass(0);
+  expect([labels(selectPending), syncFailure.get()]).toEqual([[], null]);
+});
+
+test("it outlives an expired session, and waits out another school's guard", async () => {
+  fakeServer(() => problem(401, 'unauthenticated'));
+  stop = startSync(store);
+  store.dispatch(enqueue([scan('ours')]));
+  await pass(0);
+  store.dispatch(signedOut());
+  await restart();
+
+  const requests = fakeServer(accept);
+  await signInAsGuard(store, 'other school');
+  stop = startSync(store);
+  await pass(120_000);
+  expect([requests, labels(selectPending)]).toEqual([[], []]);
+
+  await signInAsGuard(store, 'school');
+  await pass(0);
+  expect(requests).toMatchObject([
+    { token: 'token of school', body: { events: [{ clientId: 'ours' }] } },
+  ]);
+});
+
+test('a queue stored by release 0.1 opens, and what it sends is still valid', async () => {
+  await persistor.flush();
+  deviceStorage.set('persist:sync', JSON.stringify(storedQueue));
+  await restart();
+  await signInAsGuard(store, '6f1c2a52-0d1e-4c55-9a53-3f0a4d1b7c01');
+  expect(labels(selectRefused)).toEqual(['Chitra Iyer']);
+
+  const requests = fakeServer(accept);
+  stop = startSync(store);
+  await pass(0);
+  expect(requests[0].body.events.map(event => gateEvent.parse(event))).toMatchObject([
+    { clientId: 'scan-1', type: 'entry', at: '2027-01-07T02:21:00.000Z' },
+    { clientId: 'scan-2', type: 'exit', confirmed: true },
+    { clientId: 'scan-3', type: 'undo', undoes: 'scan-1' },
+  ]);
+  expect(labels(selectPending)).toEqual([]);
+});
