@@ -39,7 +39,10 @@ test('after one slow call no child waits again, until a heartbeat is quick', asy
     [3000, true],
     [500, false],
   ]) {
-    fakeServer(() => (jest.advanceTimersByTime(delay), { data: {} }));
+    fakeServer(() => {
+      jest.advanceTimersByTime(delay);
+      return { data: {} };
+    });
     await sendHeartbeat('gate');
     expect(slowLink.get()).toBe(staysSlow);
   }
