@@ -11,7 +11,14 @@ import {
   type Column,
   type Layout,
 } from './layout';
-import type { ColumnMapping, RosterNote, RosterReading, RosterStudent, Sheet } from './reading';
+import {
+  MAX_ROSTER_COLUMNS,
+  type ColumnMapping,
+  type RosterNote,
+  type RosterReading,
+  type RosterStudent,
+  type Sheet,
+} from './reading';
 import { cellOf, columnOf, hasPhoneDigits, isFurniture, readStudent } from './rows';
 
 const HEADER_SEARCH_ROWS = 30;
@@ -153,5 +160,9 @@ export function readRoster(sheets: Sheet[], mapping: ColumnMapping = []): Roster
     note({ code: 'no_phone_column', value: '' });
   }
   const byHeader = new Map(columns.map(({ header, field }) => [header, { header, field }]));
-  return { ...reading, notes: [...notes.values()], columns: [...byHeader.values()] };
+  return {
+    ...reading,
+    notes: [...notes.values()],
+    columns: [...byHeader.values()].slice(0, MAX_ROSTER_COLUMNS),
+  };
 }

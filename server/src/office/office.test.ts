@@ -86,13 +86,13 @@ describe('the dashboard', () => {
 
   it('still agrees with the log when an admission date moves past recorded days', async () => {
     const zain = await school.addStudent({ name: 'Zain', classId: otherClassId });
-    const body = { studentId: zain.id, day: world.today, mark: 'present', reason: 'In class' };
+    const body = { studentId: zain.id, day: world.today, mark: 'absent', reason: 'Not in class' };
     await admin.call(attendanceApi.markException, { body });
     await admin.call(studentsApi.update, {
       params: { studentId: zain.id },
       body: { ...zain, admittedOn: '2027-02-01' },
     });
-    expect(await expectCountsToMatchLog()).toMatchObject({ present: 3 });
+    expect(await expectCountsToMatchLog()).toMatchObject({ absent: 1 });
   });
 });
 

@@ -3,6 +3,7 @@ import { dayOf, type Language } from '@school-safety/core/common';
 import { altersRecords } from '@school-safety/core/roster';
 import { sql } from 'kysely';
 import { userIdsOf } from '../accounts/queries';
+import { refileDays } from '../attendance';
 import { audit } from '../audit/record';
 import { settlePrimary } from '../guardians/primary';
 import type { StaffCaller } from '../platform/http/route';
@@ -43,6 +44,12 @@ async function writeStudents(
     update students
     set name = given.name, admission_no = given.admission_no, class_id = given.class_id
     from ${given(planned.filter(altersRecords))} where students.id = given.id`.execute(db);
+  const moved = planned.filter(({ changes }) => changes.some(change => change.kind === 'class'));
+  await refileDays(
+    db,
+    moved.map(plan => plan.id),
+    dayOf(now, timeZone),
+  );
 
   const fingerprints = planned
     .filter(plan => plan.fingerprint !== plan.known?.fingerprint)

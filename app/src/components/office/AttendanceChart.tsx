@@ -7,7 +7,7 @@ import { useTimeFormat } from '../../hooks';
 import { spacing, useTheme } from '../../themes';
 
 interface AttendanceChartProps {
-  days: Dashboard['chart'];
+  dashboard: Dashboard;
   onPressDay: (day: string) => void;
 }
 
@@ -19,13 +19,15 @@ const PARTS = [
   ['absent', 'danger'],
 ] as const;
 
-const totalOf = (day: Dashboard['chart'][number]) => day.present + day.leave + day.absent;
-
 /** A stacked bar for each day, under the share who were present. */
-export function AttendanceChart({ days, onPressDay }: AttendanceChartProps) {
+export function AttendanceChart({ dashboard, onPressDay }: AttendanceChartProps) {
   const { t } = useTranslation('office');
   const { tones, colors } = useTheme();
   const format = useTimeFormat();
+  const days = dashboard.chart;
+  // Until today's cut-off, those who have not come are not yet absent.
+  const totalOf = ({ day, present, leave, absent }: (typeof days)[number]) =>
+    Math.max(present + leave + absent, day === dashboard.day ? dashboard.onRoll : 0);
   const scale = BAR.height / Math.max(1, ...days.map(totalOf));
   return (
     <Card style={styles.card}>

@@ -59,6 +59,7 @@ export function RosterPreviewList({ preview, onMapColumn }: RosterPreviewListPro
       <Chips
         label={t('import.show')}
         hideLabel
+        layout="scroll"
         options={parts.map(value => ({
           value,
           label: t(`import.parts.${value}`, { total: counts[value] }),

@@ -80,7 +80,7 @@ export function DashboardScreen({ navigation: { navigate } }: ScreenProps<'Dashb
                   action={{ label: t('register.title'), onPress: () => navigate('Register') }}
                 />
                 <AttendanceChart
-                  days={dashboard.chart}
+                  dashboard={dashboard}
                   onPressDay={day => navigate('AttendanceLog', { day })}
                 />
               </>
