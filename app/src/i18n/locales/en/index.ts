@@ -7,3 +7,4 @@ export { default as setup } from './setup.json';
 export { default as office } from './office.json';
 export { default as faces } from './faces.json';
 export { default as safety } from './safety.json';
+export { default as attendance } from './attendance.json';

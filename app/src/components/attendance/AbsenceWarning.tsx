@@ -1,0 +1,54 @@
+import { SECOND } from '@school-safety/core/common';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Text } from '..';
+import { usePolling, useTimeFormat } from '../../hooks';
+import {
+  useAbsenceWatchQuery,
+  useHoldAbsenceNoticesMutation,
+} from '../../services/attendance/attendance-api';
+import { attempt } from '../../services/feedback/toasts';
+
+interface AbsenceWarningProps {
+  /** Offers the hold on any school day, and not only when something looks wrong. */
+  always?: boolean;
+}
+
+export function AbsenceWarning({ always }: AbsenceWarningProps) {
+  const { t } = useTranslation('attendance');
+  const format = useTimeFormat();
+  const { data: watch } = useAbsenceWatchQuery(undefined, usePolling(30 * SECOND));
+  const [hold, { isLoading }] = useHoldAbsenceNoticesMutation();
+  if (!watch?.cutOffAt || !(always || watch.warning || watch.held)) {
+    return null;
+  }
+
+  const { held, warning, arrived, awaited, waiting, silentGates } = watch;
+  const tone = held || warning ? 'warning' : undefined;
+  const toggle = () =>
+    attempt(hold({ body: { held: !held } }).unwrap(), held ? t('watch.released') : undefined);
+  return (
+    <Card tone={tone}>
+      <Text variant="strong" tone={tone}>
+        {t(held ? 'watch.held' : warning ? 'watch.warning' : 'watch.title')}
+      </Text>
+      <Text variant="caption">
+        {[
+          t(watch.fewArrived && warning ? 'watch.few' : 'watch.arrived', { arrived, total: awaited }),
+          tone && silentGates.length > 0 && t('watch.silent', { gates: silentGates.join(', ') }),
+          held
+            ? t('watch.waiting', { total: waiting })
+            : t('watch.goOut', { time: format.time(watch.cutOffAt) }),
+        ]
+          .filter(Boolean)
+          .join(' ')}
+      </Text>
+      <Button
+        compact
+        variant={tone ? 'primary' : 'secondary'}
+        label={t(held ? 'watch.release' : 'watch.hold')}
+        busy={isLoading}
+        onPress={toggle}
+      />
+    </Card>
+  );
+}

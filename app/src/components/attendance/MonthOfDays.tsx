@@ -1,0 +1,38 @@
+import { countsAsPresent, type AttendanceDay } from '@school-safety/core/attendance';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '..';
+import { useToday } from '../../hooks';
+import { DayCard } from './DayCard';
+
+interface MonthOfDaysProps {
+  days: AttendanceDay[];
+  timeZone: string;
+}
+
+export function MonthOfDays({ days, timeZone }: MonthOfDaysProps) {
+  const { t } = useTranslation('attendance');
+  const today = useToday(timeZone);
+  const [open, setOpen] = useState<string | null>(today);
+  const counted = days.filter(({ status }) => status !== 'off' && status !== 'expected');
+  const present = counted.filter(({ status }) => countsAsPresent(status)).length;
+  // An ordinary weekend says nothing; a named holiday does.
+  const shown = days.filter(day => day.status !== 'off' || day.note || day.events.length > 0);
+  return (
+    <>
+      <Text muted centered>
+        {counted.length > 0 ? t('child.summary', { present, total: counted.length }) : t('child.noDays')}
+      </Text>
+      {shown.map(day => (
+        <DayCard
+          key={day.day}
+          day={day}
+          today={today}
+          timeZone={timeZone}
+          open={open === day.day}
+          onToggle={() => setOpen(open === day.day ? null : day.day)}
+        />
+      ))}
+    </>
+  );
+}
