@@ -17,7 +17,10 @@ export function useRollDraft(roll: Roll | undefined) {
   const rows = roll?.students.filter(isOpenToRollCall) ?? [];
   const answerOf = (row: StudentDayRow) => draft[keyOf(row)] ?? recordedAnswer(row);
   const set = (some: StudentDayRow[], present: boolean | undefined) =>
-    setDraft(known => ({ ...known, ...Object.fromEntries(some.map(row => [keyOf(row), present])) }));
+    setDraft(known => ({
+      ...known,
+      ...Object.fromEntries(some.map(row => [keyOf(row), present])),
+    }));
   const unanswered = rows.filter(row => row.status === 'expected' && answerOf(row) === undefined);
   return {
     answerOf,

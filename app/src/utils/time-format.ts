@@ -31,6 +31,11 @@ export function createTimeFormat(language: string, timeZone: string) {
     dayOf: (at: Instant) => dayOf(at, timeZone),
     /** YYYY-MM-DD as "Wed, 6 Jan". */
     day,
+    /** A range of days as "Wed, 6 Jan – Fri, 8 Jan", or as one day. */
+    dayRange: ({ fromDay, toDay }: { fromDay: string; toDay: string }) =>
+      fromDay === toDay ? day(fromDay) : `${day(fromDay)} – ${day(toDay)}`,
+    /** YYYY-MM-DD as "6 Jan". */
+    dayOfMonth: formatter({ day: 'numeric', month: 'short' }),
     /** YYYY-MM-DD as "6 Jan 2027". */
     date: formatter({ day: 'numeric', month: 'short', year: 'numeric' }),
     /** YYYY-MM-DD as "Wed". */

@@ -33,7 +33,10 @@ export function AbsenceWarning({ always }: AbsenceWarningProps) {
       </Text>
       <Text variant="caption">
         {[
-          t(watch.fewArrived && warning ? 'watch.few' : 'watch.arrived', { arrived, total: awaited }),
+          t(watch.fewArrived && warning ? 'watch.few' : 'watch.arrived', {
+            arrived,
+            total: awaited,
+          }),
           tone && silentGates.length > 0 && t('watch.silent', { gates: silentGates.join(', ') }),
           held
             ? t('watch.waiting', { total: waiting })

@@ -1,12 +1,5 @@
 import type { CalendarEntry, CalendarKind } from '@school-safety/core/attendance';
-import {
-  CalendarPlus,
-  Clock,
-  OctagonX,
-  Sun,
-  Trash2,
-  type LucideIcon,
-} from 'lucide-react-native';
+import { CalendarPlus, Clock, OctagonX, Sun, Trash2, type LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, SectionHeading } from '..';
 import { useTimeFormat } from '../../hooks';

@@ -46,7 +46,11 @@ export function CalendarEntrySheet({ kind: initial, today, onClose }: CalendarEn
         hint={t(`calendar.about.${kind}`)}
         options={CALENDAR_KINDS.map(value => ({ value, label: t(`calendar.kinds.${value}`) }))}
       />
-      <FormText control={control} name="name" label={t(closing ? 'common:reason' : 'common:name')} />
+      <FormText
+        control={control}
+        name="name"
+        label={t(closing ? 'common:reason' : 'common:name')}
+      />
       <DayRangeFields control={control} />
       {setsHours(kind) && (
         <>

@@ -17,7 +17,10 @@ export function ChildCards() {
       query={query}
       isEmpty={({ children }) => children.length === 0}
       empty={
-        <Banner title={t('home.notLinked')} message={t('home.howToLink', { phone: formatPhone(phone) })} />
+        <Banner
+          title={t('home.notLinked')}
+          message={t('home.howToLink', { phone: formatPhone(phone) })}
+        />
       }
     >
       {({ children }) =>

@@ -13,7 +13,10 @@ export function ClassesToday() {
   const query = useClassesTodayQuery(undefined, usePolling(30 * SECOND));
   const summaryOf = ({ plan, present, students, leave }: ClassToday) =>
     plan.open
-      ? [t('home.present', { present, total: students }), leave > 0 && t('home.leave', { total: leave })]
+      ? [
+          t('home.present', { present, total: students }),
+          leave > 0 && t('home.leave', { total: leave }),
+        ]
       : [t('status.off'), plan.note];
   return (
     <>

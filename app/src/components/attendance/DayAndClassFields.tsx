@@ -11,7 +11,13 @@ interface DayAndClassFieldsProps {
   onClass: (classId: string | undefined) => void;
 }
 
-export function DayAndClassFields({ day, onDay, classes, classId, onClass }: DayAndClassFieldsProps) {
+export function DayAndClassFields({
+  day,
+  onDay,
+  classes,
+  classId,
+  onClass,
+}: DayAndClassFieldsProps) {
   const { t } = useTranslation(['attendance', 'people']);
   return (
     <Row wrap>

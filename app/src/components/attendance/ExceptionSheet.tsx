@@ -10,12 +10,17 @@ interface ExceptionSheetProps {
   onClose: () => void;
 }
 
-export function ExceptionSheet({ row: { studentId, day, name, status }, onClose }: ExceptionSheetProps) {
+export function ExceptionSheet({
+  row: { studentId, day, name, status },
+  onClose,
+}: ExceptionSheetProps) {
   const { t } = useTranslation(['attendance', 'common']);
   const format = useTimeFormat();
   const [mark] = useMarkExceptionMutation();
-  const form = useSchemaForm(attendanceApi.markException.body, { studentId, day, reason: '' }, body =>
-    mark({ body }).unwrap().then(onClose),
+  const form = useSchemaForm(
+    attendanceApi.markException.body,
+    { studentId, day, reason: '' },
+    body => mark({ body }).unwrap().then(onClose),
   );
   return (
     <FormSheet title={name} form={form} onClose={onClose}>

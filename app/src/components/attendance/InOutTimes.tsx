@@ -12,13 +12,13 @@ export function InOutTimes({ day: { entryAt, exitAt, handedOver }, timeZone }: I
   const { t } = useTranslation('attendance');
   const format = useTimeFormat(timeZone);
   return entryAt || exitAt ? (
-      <Text variant="caption">
-        {[
-          entryAt && t('times.in', { time: format.time(entryAt) }),
-          exitAt && t(handedOver ? 'times.pickedUp' : 'times.out', { time: format.time(exitAt) }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-      </Text>
+    <Text variant="caption">
+      {[
+        entryAt && t('times.in', { time: format.time(entryAt) }),
+        exitAt && t(handedOver ? 'times.pickedUp' : 'times.out', { time: format.time(exitAt) }),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+    </Text>
   ) : null;
 }

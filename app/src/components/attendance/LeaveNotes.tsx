@@ -71,7 +71,12 @@ function LeaveNoteSheet({ child: { studentId, timeZone }, onClose }: LeaveNoteSh
     },
   );
   return (
-    <FormSheet title={t('leave.send')} submitLabel={t('leave.submit')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('leave.send')}
+      submitLabel={t('leave.submit')}
+      form={form}
+      onClose={onClose}
+    >
       <DayRangeFields control={form.control} min={today} />
       <FormText
         multiline

@@ -16,7 +16,10 @@ interface LogFiltersProps {
   onChange: (change: LogChoices) => void;
 }
 
-export function LogFilters({ chosen: { day, classId, studentId, show }, onChange }: LogFiltersProps) {
+export function LogFilters({
+  chosen: { day, classId, studentId, show },
+  onChange,
+}: LogFiltersProps) {
   const { t } = useTranslation(['attendance', 'people', 'common']);
   const classes = useClassOptions();
   const everyClass = { value: undefined, label: t('people:students.allClasses') };

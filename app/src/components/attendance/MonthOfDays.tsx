@@ -21,7 +21,9 @@ export function MonthOfDays({ days, timeZone }: MonthOfDaysProps) {
   return (
     <>
       <Text muted centered>
-        {counted.length > 0 ? t('child.summary', { present, total: counted.length }) : t('child.noDays')}
+        {counted.length > 0
+          ? t('child.summary', { present, total: counted.length })
+          : t('child.noDays')}
       </Text>
       {shown.map(day => (
         <DayCard

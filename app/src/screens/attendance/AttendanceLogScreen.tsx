@@ -80,7 +80,9 @@ export function AttendanceLogScreen({ navigation, route }: ScreenProps<'Attendan
             title={t('log.empty')}
             message={t(filtered ? 'log.emptyFiltered' : 'log.emptyHint')}
             action={
-              filtered ? clear : { label: t('roll.title'), onPress: () => navigation.navigate('RollCall') }
+              filtered
+                ? clear
+                : { label: t('roll.title'), onPress: () => navigation.navigate('RollCall') }
             }
           />
         }

@@ -34,7 +34,9 @@ export function CalendarScreen() {
       title={t('calendar.title')}
       footer={
         isAdmin &&
-        query.data && <Button icon={Plus} label={t('calendar.add')} onPress={() => setAdding('holiday')} />
+        query.data && (
+          <Button icon={Plus} label={t('calendar.add')} onPress={() => setAdding('holiday')} />
+        )
       }
     >
       <QueryView query={query}>
@@ -63,14 +65,22 @@ export function CalendarScreen() {
                   />
                 )}
               </Card>
+              {isAdmin && <AbsenceWarning always />}
               <CalendarEntries title={t('calendar.coming')} entries={coming} onRemove={onRemove} />
               {coming.length === 0 && (
-                <EmptyState icon={CalendarDays} title={t('calendar.empty')} message={t('calendar.emptyHint')} />
+                <EmptyState
+                  icon={CalendarDays}
+                  title={t('calendar.empty')}
+                  message={t('calendar.emptyHint')}
+                />
               )}
-              {isAdmin && <AbsenceWarning always />}
               <CalendarEntries title={t('calendar.past')} entries={past} onRemove={onRemove} />
               {adding && (
-                <CalendarEntrySheet kind={adding} today={plan} onClose={() => setAdding(undefined)} />
+                <CalendarEntrySheet
+                  kind={adding}
+                  today={plan}
+                  onClose={() => setAdding(undefined)}
+                />
               )}
             </>
           );
@@ -80,7 +90,9 @@ export function CalendarScreen() {
         <ConfirmSheet
           danger
           title={t('calendar.remove', { name: removing.name })}
-          message={t(removing.kind === 'closure' ? 'calendar.removingClosure' : 'calendar.removing')}
+          message={t(
+            removing.kind === 'closure' ? 'calendar.removingClosure' : 'calendar.removing',
+          )}
           confirmLabel={t('common:remove')}
           onConfirm={() => remove({ params: { entryId: removing.id } }).unwrap()}
           onClose={() => setRemoving(undefined)}

@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ChildToday } from '@school-safety/core/attendance';
 import { addDays } from '@school-safety/core/common';
 import { addMonths } from '@school-safety/core/office';
-import { UserX, Users } from 'lucide-react-native';
+import { MessageCircle, UserX, Users } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Card, EmptyState, ListRow, Page, QueryView } from '../../components';
@@ -30,7 +30,11 @@ export function ChildViewScreen({ route }: ScreenProps<'ChildView'>) {
           child ? (
             <ChildSections key={child.studentId} child={child} />
           ) : (
-            <EmptyState icon={UserX} title={t('home.notLinked')} message={t('common:problems.not_found')} />
+            <EmptyState
+              icon={UserX}
+              title={t('home.notLinked')}
+              message={t('common:problems.not_found')}
+            />
           )
         }
       </QueryView>
@@ -61,6 +65,11 @@ function ChildSections({ child }: ChildSectionsProps) {
             icon={Users}
             title={t('child.pickupList')}
             onPress={() => navigate('PickupList', { studentId })}
+          />
+          <ListRow
+            icon={MessageCircle}
+            title={t('child.message')}
+            onPress={() => navigate('Messages', { studentId })}
           />
           <LeaveNotes child={child} notes={history.data?.leaveNotes ?? []} />
         </Card>

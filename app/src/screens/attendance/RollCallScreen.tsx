@@ -32,7 +32,10 @@ export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>) {
   const [pickedDay, setDay] = useState<string>();
   const day = pickedDay ?? today;
   const classId = route.params?.classId ?? classes[0]?.value;
-  const query = useRollQuery(classId ? { params: { classId }, query: { day } } : skipToken, usePolling());
+  const query = useRollQuery(
+    classId ? { params: { classId }, query: { day } } : skipToken,
+    usePolling(),
+  );
   const draft = useRollDraft(query.currentData);
   const [take, { isLoading: saving }] = useTakeRollMutation();
   const [marking, setMarking] = useState<StudentDayRow>();
@@ -41,7 +44,9 @@ export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>) {
     return (
       <Page title={t('roll.title')}>
         <QueryView query={school}>
-          {() => <EmptyState icon={Users} title={t('roll.noClass')} message={t('roll.noClassHint')} />}
+          {() => (
+            <EmptyState icon={Users} title={t('roll.noClass')} message={t('roll.noClassHint')} />
+          )}
         </QueryView>
       </Page>
     );
@@ -61,7 +66,11 @@ export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>) {
       title={t('roll.title')}
       footer={
         draft.marks.length > 0 && (
-          <Button label={t('roll.save', { total: draft.marks.length })} busy={saving} onPress={save} />
+          <Button
+            label={t('roll.save', { total: draft.marks.length })}
+            busy={saving}
+            onPress={save}
+          />
         )
       }
     >
@@ -93,7 +102,9 @@ export function RollCallScreen({ navigation, route }: ScreenProps<'RollCall'>) {
                   row={row}
                   present={draft.answerOf(row)}
                   onAnswer={
-                    begun && isOpenToRollCall(row) ? present => draft.answer(row, present) : undefined
+                    begun && isOpenToRollCall(row)
+                      ? present => draft.answer(row, present)
+                      : undefined
                   }
                   onOpen={() => setMarking(row)}
                 />

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { REGISTER_FORMATS, addMonths, type RegisterFormat } from '@school-safety/core/office';
-import { BookOpen, ChevronLeft, ChevronRight, Share2 } from 'lucide-react-native';
+import { REGISTER_FORMATS, type RegisterFormat } from '@school-safety/core/office';
+import { BookOpen, Share2 } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,17 +8,16 @@ import {
   Button,
   Chips,
   EmptyState,
-  IconButton,
   List,
   OptionSheet,
   Page,
   QueryView,
-  Row,
   Stack,
   Text,
 } from '../../components';
+import { MonthStepper } from '../../components/inputs/MonthStepper';
 import { RegisterCard } from '../../components/office/RegisterCard';
-import { useTimeFormat, useToday } from '../../hooks';
+import { useToday } from '../../hooks';
 import { useClassOptions } from '../../hooks/useClassOptions';
 import { attempt } from '../../services/feedback/toasts';
 import { shareFile } from '../../services/files/share-file';
@@ -28,7 +27,6 @@ import { spacing } from '../../themes';
 
 export function RegisterScreen() {
   const { t } = useTranslation('office');
-  const format = useTimeFormat();
   const thisMonth = useToday().slice(0, 7);
   const school = useGetSchoolQuery();
   const classes = useClassOptions();
@@ -80,22 +78,7 @@ export function RegisterScreen() {
           value={classId}
           onChange={setChosenId}
         />
-        <Row style={styles.months}>
-          <IconButton
-            icon={ChevronLeft}
-            label={t('register.previous')}
-            onPress={() => setMonth(addMonths(month, -1))}
-          />
-          <Text variant="heading" aria-live="polite">
-            {format.month(month)}
-          </Text>
-          <IconButton
-            icon={ChevronRight}
-            label={t('register.next')}
-            disabled={month >= thisMonth}
-            onPress={() => setMonth(addMonths(month, 1))}
-          />
-        </Row>
+        <MonthStepper value={month} onChange={setMonth} max={thisMonth} />
       </Stack>
       <QueryView
         query={query}
@@ -152,7 +135,6 @@ export function RegisterScreen() {
 }
 
 const styles = StyleSheet.create({
-  months: { justifyContent: 'space-between' },
   summary: { paddingBottom: spacing.sm },
   key: { paddingTop: spacing.md },
 });

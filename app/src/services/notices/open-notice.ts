@@ -11,6 +11,7 @@ const STUDENT_ROUTES: Record<string, RouteName | null> = {
   guardian_photo_proposed: 'StudentProfile',
   blocked_person_proposed: 'StudentProfile',
   face_consent_withdrawn_staff: 'StudentProfile',
+  leave_noted: 'AttendanceLog',
   pickup_list_added: null,
   pickup_list_removed: null,
   pickup_released: 'PickupCode',
@@ -18,6 +19,7 @@ const STUDENT_ROUTES: Record<string, RouteName | null> = {
 
 /** Notices that lead to the screen where their reader acts on them. */
 const WORK_ROUTES: Record<string, RouteName> = {
+  absence_warning: 'Calendar',
   early_pickup_asked: 'Board',
   uncollected: 'Board',
   volunteer_applied: 'Volunteers',
