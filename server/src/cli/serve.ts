@@ -9,7 +9,7 @@ const previewDir = fileURLToPath(new URL('../../../dist/preview', import.meta.ur
 
 export async function serve(): Promise<void> {
   const config = readConfig();
-  const server = await startServer(config, previewDir);
+  const server = await startServer(config, { previewDir });
   const { ctx } = server.app;
 
   // Not `once`: under npm, Ctrl-C arrives twice, and the second must not cut the shutdown short.

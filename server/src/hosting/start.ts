@@ -1,6 +1,6 @@
 import type { Server as HttpsServer } from 'node:https';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { createApp, type App } from '../app';
+import { createApp, type App, type AppOptions } from '../app';
 import { openDatabase } from '../platform/database';
 import { OperatorError } from '../platform/operator-error';
 import { gatewaySender } from '../platform/sms/gateway-sender';
@@ -21,7 +21,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer(config: Config, previewDir?: string): Promise<RunningServer> {
+export async function startServer(config: Config, options: Partial<AppOptions> = {}): Promise<RunningServer> {
   checkTransport(config);
   const tls = config.tls && readCertificate(config.tls);
 
@@ -42,7 +42,7 @@ export async function startServer(config: Config, previewDir?: string): Promise<
       logLevel: config.logLevel,
       trustProxy: config.trustedProxies,
       tls,
-      previewDir,
+      ...options,
     });
     cleanUps.push(() => drain(app));
     if (config.trustedProxies && !config.allowPlainHttp) refusePlainRequests(app.http);

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+import postgres from './vitest.postgres.config.ts';
+
+/** Crashes, outages and several processes. */
+export default defineConfig({
+  test: {
+    ...postgres.test,
+    include: ['server/src/faults/*.test.ts'],
+    exclude: [],
+    reporters: 'verbose',
+    testTimeout: 300_000,
+  },
+});
