@@ -29,7 +29,7 @@ test.for(['embedded', 'PostgreSQL'])(
     onTestFinished(() => server.kill());
     const guard = new Person(server.transport, id, phone, tokens);
     const send = async scan => {
-      const { results } = await guard.call(attendanceApi.recordEvents, { body: { events: [scan] } });
+      const { results } = await guard.call(attendanceApi.record, { body: { events: [scan] } });
       expect(results).toMatchObject([{ outcome: 'logged', direction: 'entry' }]);
     };
 

@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { SmsMessage } from '../platform/sms/sender';
-import type { Transport } from '../testing/person';
+import { httpTransport } from '../testing/http-transport';
 import type { Order, Report } from './child';
 
 const CHILD = fileURLToPath(new URL('./child.ts', import.meta.url));
@@ -19,17 +19,7 @@ export class ServerProcess {
     private readonly texts: SmsMessage[] = [],
   ) {}
 
-  readonly transport: Transport = async ({ method, url, body }, accessToken) => {
-    const reply = await fetch(this.url + url, {
-      method,
-      headers: {
-        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    return { status: reply.status, body: await reply.json() };
-  };
+  readonly transport = httpTransport(() => this.url);
 
   start(now: Date): Promise<void> {
     this.child = fork(CHILD, [String(now.getTime())], {
