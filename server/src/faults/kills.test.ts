@@ -3,7 +3,6 @@ import { attendanceApi } from '@school-safety/core/attendance';
 import { DAY, after } from '@school-safety/core/common';
 import { accountsApi } from '@school-safety/core/accounts';
 import { expect, onTestFinished, test } from 'vitest';
-import { Person } from '../testing/person';
 import { newInstallation, worldOn } from './installation';
 import { ServerProcess } from './server-process';
 
@@ -22,12 +21,12 @@ test.for(['embedded', 'PostgreSQL'])(
     const school = await world.createSchool({ workingDays: [1, 2, 3, 4, 5, 6, 7] });
     const families = [];
     for (let n = 0; n < STUDENTS; n++) families.push(await school.addFamily({ name: `Child ${n}` }));
-    const { id, phone, tokens } = await school.addStaff('security');
+    const staff = await school.addStaff('security');
     await world.close();
 
     const server = new ServerProcess(installation);
     onTestFinished(() => server.kill());
-    const guard = new Person(server.transport, id, phone, tokens);
+    const guard = server.as(staff);
     const send = async scan => {
       const { results } = await guard.call(attendanceApi.record, { body: { events: [scan] } });
       expect(results).toMatchObject([{ outcome: 'logged', direction: 'entry' }]);

@@ -2,7 +2,6 @@ import { schoolsApi } from '@school-safety/core/schools';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { isUnavailable, openDatabase } from '../platform/database';
-import { Person } from '../testing/person';
 import { startPostgres } from '../testing/postgres';
 import { newInstallation, worldOn } from './installation';
 import { ServerProcess } from './server-process';
@@ -25,7 +24,7 @@ test('while PostgreSQL is down the server answers 503, and then recovers by itse
   onTestFinished(() => server.kill());
   await server.start(world.now);
 
-  const remote = new Person(server.transport, admin.id, admin.phone, admin.tokens);
+  const remote = server.as(admin);
   const addClass = name => remote.call(schoolsApi.addClass, { body: { name } });
   const health = async () => (await server.transport({ method: 'GET', url: '/health' })).status;
   const unavailable = { status: 503, code: 'unavailable' };

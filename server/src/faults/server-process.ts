@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { SmsMessage } from '../platform/sms/sender';
 import { httpTransport } from '../testing/http-transport';
+import { Person } from '../testing/person';
 import type { Order, Report } from './child';
 
 const CHILD = fileURLToPath(new URL('./child.ts', import.meta.url));
@@ -20,6 +21,11 @@ export class ServerProcess {
   ) {}
 
   readonly transport = httpTransport(() => this.url);
+
+  /** The same person, calling this process. */
+  as({ id, phone, tokens }: Person): Person {
+    return new Person(this.transport, id, phone, tokens);
+  }
 
   start(now: Date): Promise<void> {
     this.child = fork(CHILD, [String(now.getTime())], {
