@@ -38,7 +38,7 @@ async function filledDatabase() {
   await sql`
     insert into hens ("order", words, bytes, weight, at, day, note) values
       ('null', ${['a,"b', null]}, ${Buffer.from([0, 92, 255])}, 0.1::float8 + 0.2,
-        '2027-01-07 02:00:00.123456Z', '2027-01-07', ${'नाम\n\u2028\\ \'😀'}),
+        '2027-01-07 02:00:00.123456Z', '2027-01-07', ${"नाम\n\u2028\\ '😀"}),
       (null, '{}', '', 'NaN', null, null, '')`.execute(db);
   await sql`insert into eggs select generate_series(1, 450), 1`.execute(db);
   await sql`update hens set egg_id = 450`.execute(db);

@@ -52,7 +52,10 @@ test(
     await admin.call(accountsApi.getMe);
     first.child.kill('SIGTERM');
     expect(await held).toEqual({ notices: [] });
-    expect(await first.ended).toMatchObject({ status: 0, stderr: expect.not.stringMatching(/err/i) });
+    expect(await first.ended).toMatchObject({
+      status: 0,
+      stderr: expect.not.stringMatching(/err/i),
+    });
     expect(await runCommand(env, 'restore', file)).toMatchObject(failsWith('never overwrites'));
 
     const elsewhere = { DATA_DIR: tempFolder() };

@@ -7,7 +7,7 @@ import { createThrowawayDatabase } from '../testing/database';
 import { tempFolder } from '../testing/temp-folder';
 import { createWorld, type World } from '../testing/world';
 
-export interface Installation {
+export type Installation = {
   DATA_DIR: string;
   DATABASE_URL?: string;
   MASTER_KEY: string;

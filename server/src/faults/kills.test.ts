@@ -20,7 +20,8 @@ test.for(['embedded', 'PostgreSQL'])(
     const world = await worldOn(installation);
     const school = await world.createSchool({ workingDays: [1, 2, 3, 4, 5, 6, 7] });
     const families = [];
-    for (let n = 0; n < STUDENTS; n++) families.push(await school.addFamily({ name: `Child ${n}` }));
+    for (let n = 0; n < STUDENTS; n++)
+      families.push(await school.addFamily({ name: `Child ${n}` }));
     const staff = await school.addStaff('security');
     await world.close();
 
@@ -79,7 +80,8 @@ test.for(['embedded', 'PostgreSQL'])(
     expect(days.map(day => day.status)).toEqual(clientIds.map(() => 'present'));
     const notices = await db.selectFrom('notices').select(['userId', 'data']).execute();
     const entriesTold = families.map(
-      ({ parent }) => notices.filter(n => n.userId === parent.id && n.data.kind === 'entered').length,
+      ({ parent }) =>
+        notices.filter(n => n.userId === parent.id && n.data.kind === 'entered').length,
     );
     expect(entriesTold).toEqual(families.map(() => KILLS));
   },

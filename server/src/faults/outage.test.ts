@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { schoolsApi } from '@school-safety/core/schools';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
@@ -86,4 +87,25 @@ test('the bus crosses processes, and wakes every listener once an outage is over
   await eventually(() => listener.mock.calls.length).toBe(2);
   one.bus.publish('quiet');
   await eventually(() => listener.mock.calls.length).toBe(3);
+});
+
+test('when the disk takes no more, the embedded server stops rather than acknowledge', async () => {
+  const installation = await newInstallation('embedded');
+  const world = await worldOn(installation);
+  const { admin } = await world.createSchool();
+  await world.close();
+  const server = new ServerProcess(installation);
+  onTestFinished(() => server.kill());
+  const addClass = name => server.as(admin).call(schoolsApi.addClass, { body: { name } });
+
+  await server.start(world.now);
+  await addClass('Before');
+  execFileSync('prlimit', [`--pid=${server.pid}`, '--fsize=1']);
+  await expect(addClass('During')).rejects.toThrow();
+  await eventually(() => server.log).toContain('Is the disk full');
+  await eventually(() => server.pid).toBeUndefined();
+
+  await server.start(world.now);
+  const { classes } = await addClass('After');
+  expect(classes.map(added => added.name).sort()).toEqual(['6-B', 'After', 'Before']);
 });

@@ -22,6 +22,10 @@ export class ServerProcess {
 
   readonly transport = httpTransport(() => this.url);
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   /** The same person, calling this process. */
   as({ id, phone, tokens }: Person): Person {
     return new Person(this.transport, id, phone, tokens);
@@ -40,6 +44,7 @@ export class ServerProcess {
       this.awaited.shift()?.resolve();
     });
     this.child.on('close', () => {
+      this.child = undefined;
       const error = new Error(`The server ended: ${this.log}`);
       this.awaited.splice(0).forEach(({ reject }) => reject(error));
     });

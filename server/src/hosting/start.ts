@@ -21,7 +21,10 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-export async function startServer(config: Config, options: Partial<AppOptions> = {}): Promise<RunningServer> {
+export async function startServer(
+  config: Config,
+  options: Partial<AppOptions> = {},
+): Promise<RunningServer> {
   checkTransport(config);
   const tls = config.tls && readCertificate(config.tls);
 

@@ -10,7 +10,11 @@ import { testPhoto } from './school';
 import type { World } from './world';
 
 /** The committed database fixtures hold these values, so they can never change. */
-export const SAMPLE = { day: '2027-01-07', parentPhone: '9000000011', face: sampleOf(madeUpFace(1)) };
+export const SAMPLE = {
+  day: '2027-01-07',
+  parentPhone: '9000000011',
+  face: sampleOf(madeUpFace(1)),
+};
 
 /** One made-up day: a face scan, an absence, a handover, a visitor and an SOS. */
 export async function playSampleDay(world: World) {

@@ -24,11 +24,11 @@ export async function openEmbedded(target: EmbeddedTarget): Promise<Engine> {
     execArgv: [],
   });
   const exited = new Promise(resolve => worker.once('exit', resolve)).then(unlock);
-  // Once started, a worker's error is left unhandled: only a restart recovers the database.
   await once(worker, 'message').catch(async (error: unknown) => {
     await exited;
     throw error;
   });
+  worker.once('exit', crash);
 
   const pool = createPool({
     stream: () => new WorkerSocket(worker),
@@ -51,10 +51,15 @@ export async function openEmbedded(target: EmbeddedTarget): Promise<Engine> {
     async close() {
       clearInterval(maintenance);
       await pool.end();
-      worker.postMessage('close');
+      worker.off('exit', crash).postMessage('close');
       await exited;
     },
   };
+}
+
+/** Left uncaught, since only a restart recovers the database. */
+function crash(): never {
+  throw new Error('The embedded database has stopped. Start again to recover it.');
 }
 
 /** One table at a time, so that requests get the connection in between. */
