@@ -11,7 +11,7 @@ export type Installation = {
   DATA_DIR: string;
   DATABASE_URL?: string;
   MASTER_KEY: string;
-}
+};
 
 /** The settings of a new installation, which lasts for the running test. */
 export async function newInstallation(engine: 'embedded' | 'PostgreSQL'): Promise<Installation> {

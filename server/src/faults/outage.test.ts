@@ -41,7 +41,7 @@ test('while PostgreSQL is down the server answers 503, and then recovers by itse
   };
   const writers = Promise.all([1, 2, 3, 4].map(() => writeUntilRefused().catch(error => error)));
   await expect.poll(() => saved.length, { interval: 1, timeout: 60_000 }).toBeGreaterThan(4);
-  await postgres.crash();
+  postgres.crash();
 
   expect(await writers).toMatchObject([unavailable, unavailable, unavailable, unavailable]);
   await expect(addClass('During')).rejects.toMatchObject(unavailable);
@@ -50,7 +50,7 @@ test('while PostgreSQL is down the server answers 503, and then recovers by itse
     'The database is unavailable',
   );
 
-  await postgres.start();
+  postgres.start();
   await eventually(health).toBe(200);
   const names = (await addClass('After')).classes.map(added => added.name);
   expect(names).toEqual(expect.arrayContaining([...saved, 'After']));
@@ -79,11 +79,13 @@ test('the bus crosses processes, and wakes every listener once an outage is over
     .transaction()
     .execute(trx => sql`select pg_sleep(100)`.execute(trx))
     .catch(isUnavailable);
-  await postgres.crash();
+  const sleeping = sql`select 1 from pg_stat_activity where wait_event = 'PgSleep'`;
+  await eventually(async () => (await sleeping.execute(other.db)).rows).toHaveLength(1);
+  postgres.crash();
   expect(await cutShort).toBe(true);
   await eventually(() => listener.mock.calls.length).toBe(1);
 
-  await postgres.start();
+  postgres.start();
   await eventually(() => listener.mock.calls.length).toBe(2);
   one.bus.publish('quiet');
   await eventually(() => listener.mock.calls.length).toBe(3);

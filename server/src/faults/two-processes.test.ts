@@ -80,8 +80,10 @@ test('a face withdrawn on one process stops matching on both at once', async () 
       ),
     );
 
-  const answers = await scanOnBoth();
-  expect(answers.map(answer => answer.result.outcome).sort()).toEqual(['logged', 'repeat']);
+  const known = { matched: true, student: { id: studentId } };
+  await parent.takeNotices();
+  expect(await scanOnBoth()).toMatchObject([known, known]);
+  expect(await parent.takeNotices()).toMatchObject([{ data: { kind: 'entered' } }]);
   await parent.call(facesApi.withdrawConsent, { params: { studentId } });
   const unknown = { matched: false, shortlist: [] };
   expect(await scanOnBoth()).toMatchObject([unknown, unknown]);

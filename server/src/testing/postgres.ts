@@ -1,16 +1,15 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFileSync } from 'node:child_process';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
-import { promisify } from 'node:util';
 import { freePort } from './free-port';
 
 export interface TestPostgres {
   url: string;
-  start(): Promise<void>;
+  start(): void;
   /** Stops as a crash would: no goodbye, no checkpoint. */
-  crash(): Promise<void>;
-  remove(): Promise<void>;
+  crash(): void;
+  remove(): void;
 }
 
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
@@ -39,27 +38,22 @@ export async function startPostgres(): Promise<TestPostgres> {
   const folder = mkdtempSync(join(tmpdir(), 'school-safety-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
-  const run = async (program: string, ...args: string[]) => {
-    await promisify(execFile)(join(programs, program), ['-D', 'data', ...args], {
-      cwd: folder,
-      ...user,
-    });
-  };
+  const run = (program: string, ...args: string[]) =>
+    void execFileSync(join(programs, program), ['-D', 'data', ...args], { cwd: folder, ...user });
 
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k '' -N 300`;
   const start = () => run('pg_ctl', 'start', '--wait', '--log=log', '-o', options);
   const crash = () => run('pg_ctl', 'stop', '--wait', '--mode=immediate');
-  await run('initdb', '-U', 'postgres', '--auth=trust', '--no-sync', '--locale=C', '-E', 'UTF8');
-  await start();
+  function remove(): void {
+    process.off('exit', remove);
+    if (existsSync(join(folder, 'data/postmaster.pid'))) crash();
+    rmSync(folder, { recursive: true, force: true });
+  }
 
-  return {
-    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    start,
-    crash,
-    async remove() {
-      if (existsSync(join(folder, 'data/postmaster.pid'))) await crash();
-      rmSync(folder, { recursive: true, force: true });
-    },
-  };
+  // It runs detached, so it would outlive a test run that is interrupted.
+  process.on('exit', remove);
+  run('initdb', '-U', 'postgres', '--auth=trust', '--no-sync', '--locale=C', '-E', 'UTF8');
+  start();
+  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, start, crash, remove };
 }
