@@ -35,6 +35,7 @@ test('acceptance 1: a new phone signs in as Public, and Home shows SOS and no co
 
   await expect(button(page, 'Send SOS')).toBeVisible();
   await expect(button(page, 'Call 112')).toBeVisible();
+  await expect(shown(page, 'No trusted contacts yet')).toBeVisible();
   await screenshot(page, 'home-public');
   await expectAccessible(page);
 
