@@ -81,13 +81,13 @@ test('a notice arrives as a toast, is acknowledged and stays in the history', as
   await expect(shown(page, 'Notifications are off')).toBeVisible();
 
   // The access token has expired by now, so the poll also has to renew it.
-  await world.advance(2 * HOUR);
+  await world.advance(HOUR);
   await school.addGuardian(studentId, undefined, 'Vikram Sharma', 'father');
   await expect(toast(page, 'Vikram Sharma')).toBeVisible();
   await screenshot(page, 'toast');
   await expect.poll(() => parent.notices()).toEqual([]);
 
-  await button(page, 'Dismiss').click();
+  await button(toast(page, 'Vikram Sharma'), 'Dismiss').click();
   await openTab(page, 'Updates');
   await expect(shown(page, 'Vikram Sharma')).toBeVisible();
   await screenshot(page, 'notices');
