@@ -64,3 +64,9 @@ jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => ({
   activate: jest.fn(),
   deactivate: jest.fn(),
 }));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: error => 'code' in error,
+}));

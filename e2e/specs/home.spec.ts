@@ -1,6 +1,9 @@
 import { button, expect, expectAccessible, screenshot, shown, test } from '../support';
 
-test('each role gets its four tabs and SOS, and a teacher who is a parent sees their child', async ({ world, openApp }) => {
+test('each role gets its four tabs and SOS, and a teacher who is a parent sees their child', async ({
+  world,
+  openApp,
+}) => {
   const school = await world.createSchool();
   const teacher = await school.addStaff('teacher', 'Farida Khan');
   await school.addFamily({ name: 'Zoya Khan', parent: teacher });

@@ -4,13 +4,6 @@ import Share from 'react-native-share';
 import { pickSpreadsheet } from './document-picker';
 import { shareFile } from './share-file';
 
-jest.mock('react-native-share', () => ({ open: jest.fn() }));
-jest.mock('@react-native-documents/picker', () => ({
-  pick: jest.fn(),
-  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-  isErrorWithCode: error => 'code' in error,
-}));
-
 describe('picking a spreadsheet', () => {
   const files = { 'content://downloads/7': 'TmFtZQ==' };
   beforeAll(() => {
