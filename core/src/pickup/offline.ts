@@ -16,10 +16,6 @@ export const packStates = (states: PickupState[]): string =>
 export const stateAt = (packed: string, index: number): PickupState =>
   PICKUP_STATES[Number(packed[index])] ?? 'waiting';
 
-/** Offline, only a child last known to be released today goes home on the guard's word alone. */
-export const needsAdminOffline = (state: PickupState, listDay: string, today: string): boolean =>
-  listDay !== today || !isInQueue(state);
-
 /**
  * What barred a person when they took the child. One who was removed clearly later was still
  * allowed; a custody block counts whenever it was set.

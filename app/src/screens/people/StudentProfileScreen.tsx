@@ -1,4 +1,4 @@
-import { ClipboardCheck, Pencil } from 'lucide-react-native';
+import { ClipboardCheck, Pencil, ShieldCheck } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, Page, QueryView, SectionHeading } from '../../components';
@@ -12,7 +12,7 @@ import { useStudentQuery } from '../../services/people/people-api';
 import type { ScreenProps } from '../../types/navigation';
 
 export function StudentProfileScreen({ navigation, route }: ScreenProps<'StudentProfile'>) {
-  const { t } = useTranslation('people');
+  const { t } = useTranslation(['people', 'pickup']);
   const { studentId } = route.params;
   const isAdmin = useMe().staff?.role === 'admin';
   const query = useStudentQuery({ params: { studentId } });
@@ -40,6 +40,13 @@ export function StudentProfileScreen({ navigation, route }: ScreenProps<'Student
                 title={t('student.attendance')}
                 onPress={() => navigation.navigate('AttendanceLog', { studentId })}
               />
+              {isAdmin && (
+                <ListRow
+                  icon={ShieldCheck}
+                  title={t('pickup:history.title')}
+                  onPress={() => navigation.navigate('PickupHistory', { studentId })}
+                />
+              )}
               {isAdmin && <RollActions student={student} />}
             </Card>
             {editing && <EditStudentSheet student={student} onClose={() => setEditing(false)} />}

@@ -21,6 +21,7 @@ const TAGS = [
   'attendance',
   'calendar',
   'pickup',
+  'gateList',
   'office',
   'alerts',
   'contacts',

@@ -5,7 +5,7 @@ import { callApi, isUnreachable } from '../api';
 import { online } from '../network/connection';
 
 /** A queue of children cannot wait for the usual ten seconds. */
-const SLOW_CALL = 4 * SECOND;
+export const SLOW_CALL = 4 * SECOND;
 const QUICK_CALL = 2 * SECOND;
 
 /** Set by one slow call at the gate, and cleared by a quick heartbeat. */

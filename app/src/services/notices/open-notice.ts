@@ -12,9 +12,13 @@ const STUDENT_ROUTES: Record<string, RouteName | null> = {
   blocked_person_proposed: 'StudentProfile',
   face_consent_withdrawn_staff: 'StudentProfile',
   leave_noted: 'AttendanceLog',
+  pickup_released: 'PickupCode',
+  pickup_released_early: 'PickupCode',
+  pickup_reminder: 'PickupCode',
+  handover_undone: 'PickupCode',
+  exit_alert_withdrawn: null,
   pickup_list_added: null,
   pickup_list_removed: null,
-  pickup_released: 'PickupCode',
 };
 
 /** Notices that lead to the screen where their reader acts on them. */

@@ -1,9 +1,18 @@
 import { attendanceApi, type GateEvent } from '@school-safety/core/attendance';
+import {
+  MAX_OFFLINE_BATCH,
+  pickupApi,
+  type OfflineHandover,
+  type OfflineRefusal,
+  type OfflineResult,
+} from '@school-safety/core/pickup';
 import { callApi, type Tag } from '../api';
 
 /** What each kind of queued work holds. */
 interface Bodies {
   gateEvent: GateEvent;
+  handover: OfflineHandover;
+  refusal: OfflineRefusal;
 }
 
 export type WorkKind = keyof Bodies;
@@ -19,6 +28,11 @@ interface Sender<Body> {
   send: (bodies: Body[], signal: AbortSignal) => Promise<(string | null)[]>;
 }
 
+const pickupFaults = ({ results }: { results: OfflineResult[] }) =>
+  results.map(({ outcome }) =>
+    outcome === 'incident' || outcome === 'invalid' ? `offlineFaults.${outcome}` : null,
+  );
+
 /** In the order of sending: a child's entry goes before their handover. */
 export const SENDERS: { [Kind in WorkKind]: Sender<Bodies[Kind]> } = {
   gateEvent: {
@@ -31,6 +45,19 @@ export const SENDERS: { [Kind in WorkKind]: Sender<Bodies[Kind]> } = {
         result.outcome === 'rejected' ? `gateRejections.${result.reason}` : null,
       );
     },
+  },
+  handover: {
+    // The server checks each in a transaction of its own, within the one timeout.
+    batchSize: MAX_OFFLINE_BATCH / 4,
+    invalidates: ['attendance', 'office', 'pickup', 'gateList'],
+    send: (handovers, signal) =>
+      callApi(pickupApi.syncOffline, { body: { handovers } }, { signal }).then(pickupFaults),
+  },
+  refusal: {
+    batchSize: MAX_OFFLINE_BATCH / 4,
+    invalidates: ['pickup'],
+    send: (refusals, signal) =>
+      callApi(pickupApi.syncRefusals, { body: { refusals } }, { signal }).then(pickupFaults),
   },
 };
 

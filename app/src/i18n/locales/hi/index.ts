@@ -8,3 +8,4 @@ export { default as office } from './office.json';
 export { default as faces } from './faces.json';
 export { default as safety } from './safety.json';
 export { default as attendance } from './attendance.json';
+export { default as pickup } from './pickup.json';

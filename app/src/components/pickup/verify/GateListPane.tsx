@@ -1,0 +1,135 @@
+import { MINUTE } from '@school-safety/core/common';
+import { searchOver } from '@school-safety/core/matching';
+import { barOf, isInQueue } from '@school-safety/core/pickup';
+import { SearchX, UserRoundX } from 'lucide-react-native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Badge,
+  EmptyState,
+  List,
+  ListRow,
+  QueryView,
+  SearchField,
+  Sheet,
+  Text,
+} from '../..';
+import { useNow, useTimeFormat, useToday } from '../../../hooks';
+import { useGateList } from '../../../hooks/useGateList';
+import type { PickupDesk } from '../../../hooks/usePickupDesk';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectPending } from '../../../redux/sync-slice';
+import { isUnreachable } from '../../../services/api';
+import {
+  childrenAtGate,
+  type ChildAtGate,
+  type HeldList,
+} from '../../../services/pickup/gate-list';
+import { StatusBadge } from '../StatusBadge';
+
+const STALE_AFTER_MINUTES = 5;
+
+type OnPick = PickupDesk['pick'];
+
+export function GateListPane({ onPick }: { onPick: OnPick }) {
+  const query = useGateList();
+  // The list states its own age, so a failed refresh needs no banner.
+  const error = query.currentData && isUnreachable(query.error) ? undefined : query.error;
+  return (
+    <QueryView query={{ ...query, error }}>
+      {list => <Children list={list} onPick={onPick} />}
+    </QueryView>
+  );
+}
+
+function Children({ list, onPick }: { list: HeldList; onPick: OnPick }) {
+  const { t } = useTranslation(['pickup', 'common']);
+  const format = useTimeFormat();
+  const today = useToday();
+  const minutes = Math.max(0, Math.floor((useNow().getTime() - Date.parse(list.madeAt)) / MINUTE));
+  const pending = useAppSelector(selectPending);
+  const [typed, setTyped] = useState('');
+  const [openId, setOpenId] = useState<string>();
+
+  const children = useMemo(() => {
+    const all = childrenAtGate(list, pending, today, format.dayOf);
+    return [
+      ...all.filter(child => isInQueue(child.state)),
+      ...all.filter(child => !isInQueue(child.state)),
+    ];
+  }, [list, pending, today, format]);
+  const search = useMemo(() => searchOver(children), [children]);
+  const opened = children.find(child => child.studentId === openId);
+
+  return (
+    <>
+      <SearchField value={typed} onChangeText={setTyped} />
+      <Text variant="caption" muted tone={minutes >= STALE_AFTER_MINUTES ? 'warning' : undefined}>
+        {list.day === today
+          ? t('list.age', { time: format.time(list.madeAt), count: minutes })
+          : t('list.notToday', { time: format.dayAndTime(list.madeAt) })}
+      </Text>
+      <List
+        data={search(typed)}
+        keyExtractor={child => child.studentId}
+        ListEmptyComponent={<EmptyState icon={SearchX} title={t('common:nothingFound')} />}
+        renderItem={({ item: child }) => (
+          <ListRow
+            title={child.name}
+            subtitle={child.className}
+            leading={<Avatar name={child.name} photoUrl={child.photoUrl} />}
+            trailing={<StatusBadge status={child.state} />}
+            onPress={() => setOpenId(child.studentId)}
+          />
+        )}
+      />
+      {opened && (
+        <PeopleSheet
+          child={opened}
+          today={today}
+          onPick={picked => {
+            setTyped('');
+            onPick(picked);
+          }}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+interface PeopleSheetProps {
+  child: ChildAtGate;
+  today: string;
+  onPick: OnPick;
+  onClose: () => void;
+}
+
+function PeopleSheet({ child, today, onPick, onClose }: PeopleSheetProps) {
+  const { t } = useTranslation('pickup');
+  const people = child.people.filter(
+    person => person.stop || !barOf({ ...person, status: 'active' }, today),
+  );
+  return (
+    <Sheet title={t('list.whoIsHere', { name: child.name })} onClose={onClose}>
+      {people.map(person => (
+        <ListRow
+          key={person.guardianshipId}
+          title={person.name}
+          subtitle={person.relation}
+          leading={<Avatar name={person.name} photoUrl={person.photoUrl} size={72} />}
+          trailing={person.stop ? <Badge label={t('hold.stop')} /> : undefined}
+          onPress={() => {
+            onClose();
+            onPick({ child, person });
+          }}
+        />
+      ))}
+      {people.length === 0 && <EmptyState icon={UserRoundX} title={t('list.nobody')} />}
+      <Text variant="caption" muted>
+        {t('list.nobodyElse')}
+      </Text>
+    </Sheet>
+  );
+}
