@@ -1,7 +1,18 @@
 import { guardiansApi } from '@school-safety/core/guardians';
 import { testPhoto } from '@school-safety/server/testing/school';
 import { testPhoto as facePhoto } from '@school-safety/tools/face/test-people';
-import { button, expect, expectAccessible, field, openTab, screenshot, sheet, shown, test, toast } from '../support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  openTab,
+  screenshot,
+  sheet,
+  shown,
+  test,
+  toast,
+} from '../support';
 import { fakeCamera } from '../support/fake-camera';
 
 async function fillPerson(page, name, relation, phone) {
@@ -15,10 +26,15 @@ async function openStudent(page) {
   await button(page, /Aarav Sharma/).click();
 }
 
-test('the office adds a student and a guardian with a photo, then edits and withdraws', async ({ world, openApp }) => {
+test('the office adds a student and a guardian with a photo, then edits and withdraws', async ({
+  world,
+  openApp,
+}) => {
   const school = await world.createSchool();
   let camera;
-  const page = await openApp(school.admin, { prepare: async phone => (camera = await fakeCamera(phone)) });
+  const page = await openApp(school.admin, {
+    prepare: async phone => (camera = await fakeCamera(phone)),
+  });
   await openTab(page, 'Students');
   await expect(shown(page, 'No students yet')).toBeVisible();
   await screenshot(page, 'students-empty');
@@ -61,17 +77,24 @@ test('the office adds a student and a guardian with a photo, then edits and with
   await expect(shown(page, 'No students yet')).toBeVisible();
 });
 
-test('a parent adds a driver for one day, the office blocks him, and he cannot be added again', async ({ world, openApp }) => {
+test('a parent adds a driver for one day, the office blocks him, and he cannot be added again', async ({
+  world,
+  openApp,
+}) => {
   const school = await world.createSchool();
   const { parent } = await school.addFamily();
   const phone = await openApp(parent, { theme: 'light' });
-  await button(phone, /Aarav Sharma/).first().click();
+  await button(phone, /Aarav Sharma/)
+    .first()
+    .click();
   await button(phone, /^Who may collect/).click();
   await button(phone, 'Add a person').click();
   await fillPerson(phone, 'Ravi Kumar', 'driver', '9000000055');
   const choosing = phone.waitForEvent('filechooser');
   await button(phone, 'Gallery').click();
-  await (await choosing).setFiles({ name: 'ravi.jpg', mimeType: 'image/jpeg', buffer: await facePhoto(1, 0) });
+  await (
+    await choosing
+  ).setFiles({ name: 'ravi.jpg', mimeType: 'image/jpeg', buffer: await facePhoto(1, 0) });
   await expect(sheet(phone).locator('img')).toBeAttached();
   await phone.getByRole('switch', { name: /Only on certain dates/ }).click();
   await button(phone, 'Save').click();

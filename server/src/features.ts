@@ -15,6 +15,7 @@ import { photosFeature } from './photos/routes';
 import { pickupFeature } from './pickup/routes';
 import type { Feature } from './platform/feature';
 import { platformFeature } from './platform/routes';
+import { privacyFeature } from './privacy/routes';
 import { rosterFeature } from './roster/routes';
 import { schoolsFeature } from './schools/routes';
 import { studentsFeature } from './students/routes';
@@ -31,6 +32,7 @@ export const features: Feature[] = [
   facesFeature,
   photosFeature,
   noticesFeature,
+  privacyFeature,
   alertsFeature,
   contactsFeature,
   journeysFeature,

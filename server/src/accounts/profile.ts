@@ -15,7 +15,6 @@ export async function readMe(reader: Reader, userId: string): Promise<Me> {
     .selectAll('users')
     .select(['staff.role', 'staff.schoolId', 'schools.name as schoolName', 'schools.timeZone'])
     .where('users.id', '=', userId)
-    .$narrowType<{ phone: string }>()
     .executeTakeFirstOrThrow();
   const children = await childrenOf(reader, userId);
   const student = await ownStudentRecord(reader, userId);

@@ -23,7 +23,6 @@ export async function userIdsOf(
     .selectFrom('users')
     .select(['id', 'phone'])
     .where('phone', '=', anyOf(phones))
-    .$narrowType<{ phone: string }>()
     .execute();
   return new Map(users.map(user => [user.phone, user.id]));
 }

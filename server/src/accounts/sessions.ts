@@ -7,9 +7,9 @@ import type { Caller } from '../platform/http/route';
 import { transact } from '../platform/work';
 
 const ACCESS_LIFE = 15 * MINUTE;
-// Longer than a summer holiday.
-const IDLE_LIFE = 90 * DAY;
-const LONGEST_LIFE = 365 * DAY;
+// Long, since someone who keeps the app only for an SOS must not meet a sign-in on that day.
+const IDLE_LIFE = 365 * DAY;
+const LONGEST_LIFE = 3 * IDLE_LIFE;
 
 /** Each refresh moves a session on by one generation, and both tokens name theirs. */
 interface Claims {
@@ -94,7 +94,7 @@ export async function authenticate(ctx: Context, accessToken: string): Promise<C
     .select(['users.language', 'staff.schoolId', 'staff.role', 'schools.timeZone'])
     .where('sessions.id', '=', sid)
     .executeTakeFirst();
-  if (!row?.phone) {
+  if (!row) {
     throw commonProblems.unauthenticated();
   }
   if (row.usedGeneration < gen) {

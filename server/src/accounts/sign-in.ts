@@ -6,6 +6,7 @@ import { enforceLimit, resetLimit } from '../platform/rate-limit';
 import { queueTexts } from '../platform/sms/outbox';
 import { defineSms } from '../platform/sms/template';
 import { transact, type Work } from '../platform/work';
+import { holdIfDormant } from '../privacy/dormancy';
 import { readMe } from './profile';
 import { startSession } from './sessions';
 
@@ -80,6 +81,9 @@ async function welcome(work: Work, phone: string, language: Language | null): Pr
     .selectAll()
     .where('phone', '=', phone)
     .executeTakeFirst();
+  if (known) {
+    await holdIfDormant(work, known);
+  }
   const arrival = known?.registeredAt
     ? { lastSeenAt: now }
     : { lastSeenAt: now, registeredAt: now, language: language ?? 'en' };

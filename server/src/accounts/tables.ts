@@ -5,8 +5,7 @@ export interface AccountTables {
   /** One row for each number that anyone has recorded, signed in or not. */
   users: {
     id: Generated<string>;
-    /** Null once the account is erased. */
-    phone: string | null;
+    phone: string;
     name: string | null;
     language: Generated<Language>;
     chosenRoles: Generated<ChosenRole[]>;

@@ -1,6 +1,6 @@
 import type { AuditAction } from '@school-safety/core/audit';
+import type { Reader } from '../platform/context';
 import { chunksOf } from '../platform/sql';
-import type { Work } from '../platform/work';
 import type { AuditDetails } from './tables';
 
 export interface AuditEntry {
@@ -12,15 +12,16 @@ export interface AuditEntry {
   details?: AuditDetails;
 }
 
-export async function audit(work: Work, entries: AuditEntry | AuditEntry[]): Promise<void> {
-  const rows = [entries]
-    .flat()
-    .map(({ details = {}, ...entry }) => ({
-      ...entry,
-      at: work.now,
-      details: JSON.stringify(details),
-    }));
+export async function audit(
+  { db, now }: Reader,
+  entries: AuditEntry | AuditEntry[],
+): Promise<void> {
+  const rows = [entries].flat().map(({ details = {}, ...entry }) => ({
+    ...entry,
+    at: now,
+    details: JSON.stringify(details),
+  }));
   for (const chunk of chunksOf(rows)) {
-    await work.db.insertInto('auditLog').values(chunk).execute();
+    await db.insertInto('auditLog').values(chunk).execute();
   }
 }

@@ -18,7 +18,8 @@ program
 program
   .command('invite')
   .description('print a single-use code that creates a school')
-  .action(async () => (await import('./invite')).invite());
+  .option('--school <name or id>', 'instead, one that makes someone an admin of this school')
+  .action(async ({ school }: { school?: string }) => (await import('./invite')).invite(school));
 
 program
   .command('roster')

@@ -5,6 +5,7 @@ import { createServer, request, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { Writable } from 'node:stream';
+import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import type { Context } from '../platform/context';
 import { FolderInUseError } from '../platform/database/errors';
@@ -17,6 +18,7 @@ const controlFileOf = (dataDir: string) => join(dataDir, 'control.json');
 
 /** A reader that stalls would keep the database's only connection from every request. */
 const STALLED_MS = 30_000;
+const REFUSED = 422;
 
 /** Resolves to the function that stops listening. */
 export async function offerTasks(dataDir: string, { db, log }: Context, masterKey: string) {
@@ -24,12 +26,15 @@ export async function offerTasks(dataDir: string, { db, log }: Context, masterKe
   const server = createServer(({ url = '', headers }, reply) => {
     const given = Buffer.from(headers.authorization ?? '');
     const allowed = given.length === token.length && timingSafeEqual(given, Buffer.from(token));
-    const name = url.slice(1);
+    const [name = '', argument = ''] = url.slice(1).split('/');
     if (!allowed || !Object.hasOwn(tasks, name)) return void reply.writeHead(404).end();
-    tasks[name as TaskName](db, masterKey, reply).catch((error: unknown) => {
-      log.error({ err: error }, `${name} failed`);
-      reply.destroy();
-    });
+    tasks[name as TaskName](db, masterKey, reply, decodeURIComponent(argument)).catch(
+      (error: unknown) => {
+        if (error instanceof OperatorError) return void reply.writeHead(REFUSED).end(error.message);
+        log.error({ err: error }, `${name} failed`);
+        reply.destroy();
+      },
+    );
   });
   await once(server.setTimeout(STALLED_MS).listen(0, '127.0.0.1'), 'listening');
 
@@ -41,8 +46,16 @@ export async function offerTasks(dataDir: string, { db, log }: Context, masterKe
   };
 }
 
-export async function askServer(dataDir: string, name: TaskName, output: Writable): Promise<void> {
-  const reply = await send(dataDir, name).catch(() => undefined);
+export async function askServer(
+  dataDir: string,
+  name: TaskName,
+  argument: string,
+  output: Writable,
+): Promise<void> {
+  const reply = await send(dataDir, `/${name}/${encodeURIComponent(argument)}`).catch(
+    () => undefined,
+  );
+  if (reply?.statusCode === REFUSED) throw new OperatorError(await text(reply));
   if (reply?.statusCode !== 200) {
     reply?.destroy();
     throw new FolderInUseError(dataDir);
@@ -52,10 +65,10 @@ export async function askServer(dataDir: string, name: TaskName, output: Writabl
   });
 }
 
-async function send(dataDir: string, name: TaskName): Promise<IncomingMessage> {
+async function send(dataDir: string, path: string): Promise<IncomingMessage> {
   const { port, token } = JSON.parse(await readFile(controlFileOf(dataDir), 'utf8'));
   const headers = { authorization: token };
-  const call = request({ host: '127.0.0.1', port, method: 'POST', path: `/${name}`, headers });
+  const call = request({ host: '127.0.0.1', port, method: 'POST', path, headers });
   const [reply] = await once(call.end(), 'response');
   return reply;
 }

@@ -12,16 +12,17 @@ export async function runTask(
   config: Config,
   open: (target: DatabaseTarget) => Promise<Database>,
   output: Writable,
+  argument = '',
 ): Promise<void> {
   let database: Database;
   try {
     database = await open(config.database);
   } catch (error) {
-    if (error instanceof FolderInUseError) return askServer(config.dataDir, name, output);
+    if (error instanceof FolderInUseError) return askServer(config.dataDir, name, argument, output);
     throw error;
   }
   try {
-    await tasks[name](database.db, await loadMasterKey(config, database.db), output);
+    await tasks[name](database.db, await loadMasterKey(config, database.db), output, argument);
   } finally {
     await database.close();
   }

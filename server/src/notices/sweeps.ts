@@ -1,10 +1,10 @@
-import { DAY, HOUR, SECOND, after } from '@school-safety/core/common';
+import { HOUR, SECOND, after } from '@school-safety/core/common';
+import { NOTICE_LIFE } from '@school-safety/core/privacy';
 import type { Sweep } from '../platform/feature';
 import { queueTexts } from '../platform/sms/outbox';
 import { anyOf } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
 
-const NOTICE_LIFE = 90 * DAY;
 const TEXTED_AT_ONCE = 500;
 
 /** Resolves to whether more may be due. */
@@ -24,7 +24,7 @@ async function textUnfetched(work: Work): Promise<boolean> {
     return false;
   }
   const texts = due.flatMap(({ id, sms, phone, schoolId, routineSms }) =>
-    sms && phone && (sms.lane !== 'routine' || routineSms !== false)
+    sms && (sms.lane !== 'routine' || routineSms !== false)
       ? [{ ...sms, noticeId: id, phone, schoolId }]
       : [],
   );

@@ -6,7 +6,7 @@ import type { Caller, StaffCaller } from '../platform/http/route';
 import { randomInviteCode, tidyInviteCode } from '../platform/random-codes';
 import { notFound } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
-import { lockSchool, readSchool, staffOf } from './queries';
+import { lockSchool, readSchool } from './queries';
 
 const INVITE_LIFE = 3 * DAY;
 
@@ -21,7 +21,6 @@ export async function listStaff({ db, keys, now }: Reader, schoolId: string) {
     .where('schoolId', '=', schoolId)
     .orderBy('role')
     .orderBy('name')
-    .$narrowType<{ phone: string }>()
     .execute();
   const invites = await db
     .selectFrom('staffInvites')
@@ -41,24 +40,28 @@ export async function listStaff({ db, keys, now }: Reader, schoolId: string) {
   };
 }
 
-export const inviteStaff = (
-  ctx: Context,
-  { userId, staff: { schoolId } }: StaffCaller,
+/** With no actor, the invite is the operator's, for a school that has lost its last admin. */
+export async function createInvite(
+  reader: Reader,
+  schoolId: string,
   role: StaffRole,
-): Promise<StaffInvite> =>
-  transact(ctx, async work => {
-    const code = randomInviteCode();
-    const codeHash = hashOf(work, code);
-    const sealedCode = work.keys.seal(code, codeHash);
-    const expiresAt = after(work.now, INVITE_LIFE);
-    const { id } = await work.db
-      .insertInto('staffInvites')
-      .values({ schoolId, role, codeHash, sealedCode, createdBy: userId, expiresAt })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    await audit(work, { schoolId, actorId: userId, action: 'staff.invited', details: { role } });
-    return { id, code, role, expiresAt: expiresAt.toISOString() };
-  });
+  actorId: string | null,
+): Promise<StaffInvite> {
+  const code = randomInviteCode();
+  const codeHash = hashOf(reader, code);
+  const sealedCode = reader.keys.seal(code, codeHash);
+  const expiresAt = after(reader.now, INVITE_LIFE);
+  const { id } = await reader.db
+    .insertInto('staffInvites')
+    .values({ schoolId, role, codeHash, sealedCode, expiresAt })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await audit(reader, { schoolId, actorId, action: 'staff.invited', details: { role } });
+  return { id, code, role, expiresAt: expiresAt.toISOString() };
+}
+
+export const inviteStaff = (ctx: Context, { userId, staff }: StaffCaller, role: StaffRole) =>
+  transact(ctx, work => createInvite(work, staff.schoolId, role, userId));
 
 export const revokeInvite = (
   ctx: Context,
@@ -93,23 +96,36 @@ export const acceptInvite = (ctx: Context, { userId }: Caller, code: string): Pr
     return readSchool(work, schoolId);
   });
 
-async function setRole({ db }: Work, schoolId: string, userId: string, role: StaffRole | null) {
-  const change = role
-    ? db
-        .updateTable('staff')
-        .set({ role })
-        .where('userId', '=', userId)
-        .where('schoolId', '=', schoolId)
-        .returning('userId')
-    : db
-        .deleteFrom('staff')
-        .where('userId', '=', userId)
-        .where('schoolId', '=', schoolId)
-        .returning('userId');
-  await change.executeTakeFirstOrThrow(notFound);
-  if (role === 'security') {
-    await db.deleteFrom('classTeachers').where('userId', '=', userId).execute();
+/** Whether another admin will stay. It holds the school's lock, so the answer lasts. */
+export async function hasOtherAdmin({ db }: Work, schoolId: string, userId: string) {
+  await lockSchool(db, schoolId);
+  const other = await db
+    .selectFrom('staff')
+    .innerJoin('users', 'users.id', 'staff.userId')
+    .select('userId')
+    .where('schoolId', '=', schoolId)
+    .where('role', '=', 'admin')
+    .where('userId', '!=', userId)
+    .where('deletionRequestedAt', 'is', null)
+    .executeTakeFirst();
+  return other !== undefined;
+}
+
+// An admin could read every open invite, and could come back in with any of them.
+const revokeAllInvites = ({ db }: Work, schoolId: string) =>
+  db.deleteFrom('staffInvites').where('schoolId', '=', schoolId).execute();
+
+/** Resolves to the school that the person worked at, if any. */
+export async function leaveStaff(work: Work, userId: string): Promise<string | undefined> {
+  const post = await work.db
+    .deleteFrom('staff')
+    .where('userId', '=', userId)
+    .returningAll()
+    .executeTakeFirst();
+  if (post?.role === 'admin') {
+    await revokeAllInvites(work, post.schoolId);
   }
+  return post?.schoolId;
 }
 
 /** Changes someone's role, or with null dismisses them. */
@@ -120,16 +136,28 @@ export const changeStaffRole = (
   role: StaffRole | null,
 ): Promise<void> =>
   transact(ctx, async work => {
-    await lockSchool(work.db, schoolId);
-    const admins = await staffOf(work.db, schoolId, ['admin']);
-    if (role !== 'admin' && admins.some(admin => admin.userId === userId)) {
-      if (admins.length === 1) {
+    const { db } = work;
+    const isSpared = await hasOtherAdmin(work, schoolId, userId);
+    const post = await db
+      .selectFrom('staff')
+      .select('role')
+      .where('userId', '=', userId)
+      .where('schoolId', '=', schoolId)
+      .executeTakeFirstOrThrow(notFound);
+    if (post.role === 'admin' && role !== 'admin') {
+      if (!isSpared) {
         throw schoolProblems.last_admin();
       }
-      // An admin could read every open invite, and could come back in with any of them.
-      await work.db.deleteFrom('staffInvites').where('schoolId', '=', schoolId).execute();
+      await revokeAllInvites(work, schoolId);
     }
-    await setRole(work, schoolId, userId, role);
+    if (role) {
+      await db.updateTable('staff').set({ role }).where('userId', '=', userId).execute();
+    } else {
+      await leaveStaff(work, userId);
+    }
+    if (role === 'security') {
+      await db.deleteFrom('classTeachers').where('userId', '=', userId).execute();
+    }
     const action = role ? 'staff.role_changed' : 'staff.dismissed';
     await audit(work, { schoolId, actorId, action, details: { userId, role } });
   });

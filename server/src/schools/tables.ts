@@ -30,7 +30,6 @@ export interface SchoolTables {
     role: StaffRole;
     codeHash: string;
     sealedCode: Buffer;
-    createdBy: string;
     expiresAt: Date;
   };
   gates: Named & {

@@ -1,4 +1,4 @@
-import { studentsApi, type Student } from '@school-safety/core/students';
+import { hasLeft, studentsApi, type Student } from '@school-safety/core/students';
 import { ArrowRightLeft, UserCheck, UserMinus } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import {
   useMoveStudentMutation,
   useWithdrawStudentMutation,
 } from '../../services/people/people-api';
+import { EraseStudentRow } from '../privacy/EraseStudentRow';
 
 interface RollSheetProps {
   student: Student;
@@ -19,6 +20,7 @@ interface RollSheetProps {
 export function RollActions({ student }: { student: Student }) {
   const { t } = useTranslation('people');
   const [open, setOpen] = useState<'move' | 'withdraw' | 'readmit'>();
+  const today = useToday();
   const sheet = { student, onClose: () => setOpen(undefined) };
   return (
     <>
@@ -33,6 +35,7 @@ export function RollActions({ student }: { student: Student }) {
           onPress={() => setOpen('withdraw')}
         />
       )}
+      {hasLeft(student, today) && <EraseStudentRow student={student} />}
       {open === 'move' && <MoveSheet {...sheet} />}
       {open === 'withdraw' && <WithdrawSheet {...sheet} />}
       {open === 'readmit' && <ReadmitSheet {...sheet} />}

@@ -4,6 +4,7 @@ import { InboxTask } from '../../components/account/InboxTask';
 import { NotificationsOffBanner } from '../../components/home/NotificationsOffBanner';
 import { ShortcutGrid } from '../../components/home/ShortcutGrid';
 import { SosPanel } from '../../components/home/SosPanel';
+import { PendingDeletionBanner } from '../../components/privacy/PendingDeletionBanner';
 import { HomeScreen } from '../../screens/home/HomeScreen';
 import { MoreScreen } from '../../screens/home/MoreScreen';
 import { NoticesScreen } from '../../screens/home/NoticesScreen';
@@ -28,6 +29,7 @@ export const accountArea: Area = {
   backgroundTasks: [AccountSyncTask, InboxTask],
   homeSections: [
     { order: 15, component: NotificationsOffBanner },
+    { order: 16, component: PendingDeletionBanner },
     { order: 30, component: SosPanel },
     { order: 60, component: ShortcutGrid },
   ],

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { LanguageSheet } from '../../components/account/LanguageSheet';
 import { Logo } from '../../components/images/Logo';
+import { PrivacyNoticeSheet } from '../../components/privacy/PrivacyNoticeSheet';
 import { useSchemaForm } from '../../hooks';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n';
@@ -24,9 +25,10 @@ import { callApi } from '../../services/api';
 import { spacing } from '../../themes';
 
 export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignedOutRoutes, 'Welcome'>) {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'common', 'privacy']);
   const language = useLanguage();
   const [choosingLanguage, setChoosingLanguage] = useState(false);
+  const [readingNotice, setReadingNotice] = useState(false);
   const form = useSchemaForm(accountsApi.requestCode.body, { phone: '' }, async ({ phone }) => {
     await callApi(accountsApi.requestCode, { body: { phone, language } });
     navigation.navigate('SignInCode', { phone });
@@ -67,9 +69,15 @@ export function WelcomeScreen({ navigation }: NativeStackScreenProps<SignedOutRo
             onSubmitEditing={form.submit}
           />
           <SubmitButton form={form} label={t('welcome.sendCode')} />
+          <Button
+            variant="quiet"
+            label={t('privacy:notice.title')}
+            onPress={() => setReadingNotice(true)}
+          />
         </Stack>
       </Stack>
       {choosingLanguage && <LanguageSheet onClose={() => setChoosingLanguage(false)} />}
+      {readingNotice && <PrivacyNoticeSheet onClose={() => setReadingNotice(false)} />}
     </Page>
   );
 }

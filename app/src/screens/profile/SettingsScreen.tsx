@@ -7,6 +7,7 @@ import { PermissionRow } from '../../components/account/PermissionRow';
 import { ProfileSheet } from '../../components/account/ProfileSheet';
 import { ProfileSummary } from '../../components/account/ProfileSummary';
 import { SignOutSheet } from '../../components/account/SignOutSheet';
+import { PrivacyRows } from '../../components/privacy/PrivacyRows';
 import { useMe } from '../../hooks';
 import { useLanguage } from '../../hooks/useLanguage';
 import { LANGUAGE_NAMES } from '../../i18n';
@@ -58,6 +59,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           />
         </Card>
       )}
+      <PrivacyRows />
       <Card rows>
         <ListRow
           icon={LogOut}

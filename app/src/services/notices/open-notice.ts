@@ -9,6 +9,8 @@ const STUDENT_ROUTES: Record<string, RouteName | null> = {
   primary_guardian_changed: 'PickupList',
   guardian_photo_declined: 'PickupList',
   guardian_photo_proposed: 'StudentProfile',
+  last_guardian_leaving: 'StudentProfile',
+  number_held: 'StudentProfile',
   blocked_person_proposed: 'StudentProfile',
   face_consent_withdrawn_staff: 'StudentProfile',
   leave_noted: 'AttendanceLog',

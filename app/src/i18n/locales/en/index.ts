@@ -9,3 +9,4 @@ export { default as faces } from './faces.json';
 export { default as safety } from './safety.json';
 export { default as attendance } from './attendance.json';
 export { default as pickup } from './pickup.json';
+export { default as privacy } from './privacy.json';

@@ -3,7 +3,7 @@ import { statements } from './statements';
 export const accounts = statements(`
   create table users (
     id uuid primary key default gen_random_uuid(),
-    phone text unique,
+    phone text not null unique,
     name text,
     language text not null default 'en',
     chosen_roles text[] not null default '{}',
@@ -13,6 +13,8 @@ export const accounts = statements(`
     last_seen_at timestamptz,
     deletion_requested_at timestamptz
   );
+
+  create index on users (deletion_requested_at) where deletion_requested_at is not null;
 
   create table sessions (
     id uuid primary key default gen_random_uuid(),

@@ -35,7 +35,6 @@ export const schools = statements(`
     role text not null check (role in ('admin', 'teacher', 'security')),
     code_hash text not null unique,
     sealed_code bytea not null,
-    created_by uuid not null references staff on delete cascade,
     expires_at timestamptz not null
   );
   create index on staff_invites (school_id);
