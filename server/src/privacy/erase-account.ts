@@ -90,6 +90,16 @@ export async function eraseAccount(work: Work, userId: string): Promise<void> {
   if (workedAt) {
     await audit(work, { schoolId: workedAt, actorId: userId, action: 'account.erased' });
     await db
+      .updateTable('attendanceEvents')
+      .set({ recordedBy: null })
+      .where(
+        'studentId',
+        'in',
+        db.selectFrom('students').select('id').where('schoolId', '=', workedAt),
+      )
+      .where('recordedBy', '=', userId)
+      .execute();
+    await db
       .updateTable('visitors')
       .set({ hostName: ERASED })
       .where('schoolId', '=', workedAt)
@@ -107,7 +117,7 @@ export async function eraseAccount(work: Work, userId: string): Promise<void> {
   );
   await db
     .updateTable('attendanceEvents')
-    .set({ reason: null })
+    .set({ reason: null, recordedBy: null })
     .where('studentId', '=', anyOf(children.map(child => child.id)))
     .where('recordedBy', '=', userId)
     .execute();

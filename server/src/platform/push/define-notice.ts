@@ -59,9 +59,10 @@ export function defineNotice<const English extends string>(
     for (const { userId, phone, language } of once.values()) {
       const values = typeof variables === 'function' ? variables(language) : variables;
       const { title, body } = definition[language];
-      const sms: Delivery['sms'] = toSms && phone
-        ? { ...toSms(language, values), phone, lane, schoolId, atOnce: policy === 'atOnce' }
-        : undefined;
+      const sms: Delivery['sms'] =
+        toSms && phone
+          ? { ...toSms(language, values), phone, lane, schoolId, atOnce: policy === 'atOnce' }
+          : undefined;
       const data = { kind, tone, ...ids };
       work.push.send(userId, fill(title, values), fill(body, values), data, {
         schoolId,
