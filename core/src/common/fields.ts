@@ -12,7 +12,8 @@ export const FIELD_MESSAGES = [
   'ends_before_start',
 ] as const;
 
-export const id = z.uuid('required');
+/** In lower case, as the database answers, so that ids compare as text. */
+export const id = z.uuid('required').toLowerCase();
 
 /** Names a write that may be retried, so that the retry changes nothing. */
 export const clientId = z.string().regex(/^[\w.:-]{1,64}$/, 'invalid');

@@ -134,9 +134,13 @@ export async function recordGateEvents(
   const { schoolId, timeZone } = caller.staff;
   const batch = events.map((event): Timed => {
     const at = new Date(event.at);
-    // The database answers with ids in lower case.
-    const ids = { studentId: event.studentId.toLowerCase(), gateId: event.gateId.toLowerCase() };
-    return { event, ...ids, at, day: dayOf(at, timeZone) };
+    return {
+      event,
+      studentId: event.studentId,
+      gateId: event.gateId,
+      at,
+      day: dayOf(at, timeZone),
+    };
   });
   const timely = batch.filter(timed => !timingFault(timed, work.now));
   const ledger = await openLedger(work, schoolId, timely);
