@@ -99,6 +99,7 @@ test('a parent adds a driver for one day, the office blocks him, and he cannot b
   await phone.getByRole('switch', { name: /Only on certain dates/ }).click();
   await button(phone, 'Save').click();
   await expect(button(phone, /Ravi Kumar.*Until/)).toBeVisible();
+  await button(toast(phone, 'Ravi Kumar can now collect'), 'Dismiss').click();
   await screenshot(phone, 'pickup-list');
   await expectAccessible(phone);
 
