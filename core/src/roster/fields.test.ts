@@ -20,7 +20,7 @@ describe('a header', () => {
     fatherName: 'Father | F. Name | Father’s / Guardian’s Name | पिता का नाम | পিতার নাম',
     motherPhone: "Mother's Contact No. | Mobile (Mother) | माता का मोबाइल नंबर",
     guardianPhone: 'Parent Phone 2 | Father/Mother Mobile | অভিভাবকের মোবাইল',
-    phone: 'Mob. No | WhatsApp Number | Contact | SMS Mobile No* | मोबाइल नं.',
+    phone: 'Mob. No | Reg Mobile No | WhatsApp Number | Contact | SMS Mobile No* | मोबाइल नं.',
     nothing:
       "S.No | Sl. No. | Roll No | क्र.सं. | Admission Date | Aadhaar No | Father's Aadhaar Number | Father's Occupation | Mother Tongue | School Name | Previous Class | Class Teacher | Student Mobile | Driver Mobile | Emergency Contact | Name as per Aadhaar",
   })('%s means %s', (header, field) => {

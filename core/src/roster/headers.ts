@@ -32,7 +32,7 @@ const VOCABULARY = {
   id: 'id code आईडी আইডি',
   number: 'no nos num number numbers संख्या सं क्रमांक क्र नंबर नम्बर नं নম্বর নং সংখ্যা',
   filler:
-    'of the s and or with in full details detail information info current present primary secondary main alternate alternative alt other second registered english का की के एवं व और पूरा वैकल्पिक ও',
+    'of the s and or with in full details detail information info current present primary secondary main alternate alternative alt other second registered residence home english का की के एवं व और पूरा वैकल्पिक ও',
 };
 type Idea = keyof typeof VOCABULARY;
 
@@ -84,6 +84,7 @@ const RULES: [field: RosterField, needs: Idea[], allows: Idea[]][] = [
   ['admissionNo', ['student', 'id'], ['number']],
   ['admissionNo', ['student', 'number'], []],
   ['admissionNo', ['serialOrScholar'], ['number']],
+  ['admissionNo', ['id'], ['number']],
   ['admissionNo', ['national'], ['student', 'number']],
   ['name', ['student', 'name'], []],
   ['name', ['name'], []],
@@ -108,14 +109,14 @@ const RULES: [field: RosterField, needs: Idea[], allows: Idea[]][] = [
   ['guardianPhone', ['guardian', 'phone'], ['number', 'student']],
   ['guardianPhone', ['guardian', 'number'], []],
   ['guardianName', ['guardian'], ['name', 'first']],
-  ['phone', ['phone'], ['number']],
+  ['phone', ['phone'], ['number', 'registration']],
 ];
 
 export interface HeaderMeaning {
   field: RosterField;
   /** Lower is better, among columns that claim one field. */
   rank: number;
-  /** "Sr. No." is a serial number in most offices and the scholar register's in some. */
+  /** "Sr. No." and "ID" only number the rows in most offices, and name the student in some. */
   mayBeSerial: boolean;
 }
 
@@ -128,5 +129,7 @@ export function meaningOf(header: string): HeaderMeaning | null {
       [...ideas].every(idea => needs.includes(idea) || allows.includes(idea)),
   );
   const rule = RULES[rank];
-  return rule ? { field: rule[0], rank, mayBeSerial: rule[1].includes('serialOrScholar') } : null;
+  const needs = rule?.[1].join();
+  const mayBeSerial = needs === 'serialOrScholar' || needs === 'id';
+  return rule ? { field: rule[0], rank, mayBeSerial } : null;
 }
