@@ -17,6 +17,7 @@ import { anyOf } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
 import { classIn } from '../schools/queries';
 import { hasNotLeft } from '../students/queries';
+import { lockRoll } from './locking';
 
 const OTHER_CHILDREN_SHOWN = 3;
 
@@ -133,14 +134,7 @@ export const confirmNumbers = (
   transact(ctx, async work => {
     const { db, now } = work;
     const { schoolId, timeZone } = caller.staff;
-    await db
-      .selectFrom('students')
-      .select('id')
-      .where('schoolId', '=', schoolId)
-      .where('classId', '=', classId)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .execute();
+    await lockRoll(db, schoolId, classId);
     const { students, people, ...list } = await waitingIn(work, caller.staff, classId);
     // A retry after a lost answer finds nothing left to do.
     if (students.length === 0) {

@@ -10,6 +10,7 @@ import { readerOf, type Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { transact } from '../platform/work';
 import { lockSchool } from '../schools/queries';
+import { lockRoll } from './locking';
 import { planImport } from './planning';
 import { readRosterFile } from './read-file';
 import { writeImport } from './writing';
@@ -50,14 +51,7 @@ export async function importRoster(
   return transact(ctx, async work => {
     const { schoolId } = caller.staff;
     await lockSchool(work.db, schoolId);
-    // No removal or block may slip in between the plan and its writing.
-    await work.db
-      .selectFrom('students')
-      .select('id')
-      .where('schoolId', '=', schoolId)
-      .orderBy('id')
-      .forNoKeyUpdate()
-      .execute();
+    await lockRoll(work.db, schoolId);
     const plan = await planImport(work, caller.staff, reading);
     await writeImport(work, caller, plan);
     return plan.outcome;

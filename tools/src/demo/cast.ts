@@ -3,7 +3,7 @@
 export const phoneNumbered = (number: number): string => `+91${9_000_000_000 + number}`;
 
 export const SCHOOL = {
-  name: 'Neverland Demo School',
+  name: 'Gulmohar Demo School',
   city: 'Pune',
   startTime: '09:00',
   endTime: '16:00',
