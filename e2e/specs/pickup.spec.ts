@@ -366,3 +366,30 @@ test('the board checks out bus children by list, and lists the uncollected', asy
   await expect(guard.getByTestId('attention')).toContainText(/Aarav Sharma.*Not collected/);
   await screenshot(guard, 'board-attention');
 });
+
+test('a parent asks for early pickup, and the admin releases that child', async ({
+  world,
+  openApp,
+}) => {
+  const day = await openAfternoon(world);
+  await world.setTime('10:00');
+  const parent = await openApp(day.parent);
+  await button(parent, /Aarav Sharma/).click();
+  await button(parent, 'Early pickup').click();
+  await field(parent, 'Time today').fill('11:30');
+  await field(parent, 'Reason').fill('Dentist');
+  await screenshot(parent, 'early-ask');
+  await button(parent, 'Ask the school').click();
+  await expect(shown(parent, 'Asked for 11:30 am; waiting for the office')).toBeVisible();
+  await screenshot(parent, 'child-view');
+
+  const admin = await openApp(day.school.admin, { theme: 'light' });
+  await toast(admin, 'Early pickup request').click();
+  await expect(shown(admin, 'Neha Sharma asks for 11:30 am')).toBeVisible();
+  await screenshot(admin, 'early-board');
+  await button(admin, 'Release now: Aarav Sharma').click();
+  await expect(toast(parent, 'Released early')).toBeVisible();
+  await button(parent, 'Pickup code').click();
+  await readDigits(parent);
+  await expect(shown(parent, 'Aarav Sharma is ready for pickup')).toBeVisible();
+});

@@ -32,16 +32,22 @@ export interface OfflineFacts {
   bar: Bar | null;
   state: PickupState;
   releasedAt: Date | null;
+  /** When someone was last turned away today. */
+  rejectedAt: Date | null;
 }
 
 /** The server's second look at an offline handover: why it is an incident, or null if it holds. */
-export function incidentOf({ at, bar, state, releasedAt }: OfflineFacts): IncidentReason | null {
+export function incidentOf(facts: OfflineFacts): IncidentReason | null {
+  const { at, bar, state, releasedAt, rejectedAt } = facts;
   if (bar) {
     return bar;
   }
   if (isCollected(state)) {
     return 'already_collected';
   }
-  const wasReleased = releasedAt !== null && releasedAt <= after(at, CLOCK_TOLERANCE);
-  return wasReleased && isInQueue(state) ? null : 'not_released';
+  const latest = after(at, CLOCK_TOLERANCE);
+  const wasReleased = releasedAt !== null && releasedAt <= latest;
+  // Another gate, not knowing that the child had gone, may have turned someone away since.
+  const wasQueued = isInQueue(state) || (rejectedAt !== null && rejectedAt > latest);
+  return wasReleased && wasQueued ? null : 'not_released';
 }

@@ -124,7 +124,9 @@ describe('an offline handover', () => {
       fc.property(anyState, anyBar, fc.integer({ min: -9, max: 9 }), (state, bar, minutes) => {
         const releasedAt = state === 'waiting' ? null : after(noon, minutes * MINUTE);
         const rightful = !bar && ['released', 'verified'].includes(state) && minutes <= 2;
-        expect(incidentOf({ at: noon, bar, state, releasedAt }) === null).toBe(rightful);
+        expect(incidentOf({ at: noon, bar, state, releasedAt, rejectedAt: noon }) === null).toBe(
+          rightful,
+        );
       }),
     );
   });

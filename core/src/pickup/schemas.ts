@@ -107,6 +107,8 @@ export const pickupCheck = z.object({
   /** The similarity of a face scan. */
   score: z.number().nullable(),
   needsIdCheck: z.boolean(),
+  /** Someone was turned away from one of these children earlier today. */
+  afterRefusal: z.boolean(),
   children: z.array(child.extend({ relation: z.string(), hold: z.enum(HOLDS).nullable() })),
 });
 export type PickupCheck = z.infer<typeof pickupCheck>;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { alertsApi } from '@school-safety/core/alerts';
 import { attendanceApi } from '@school-safety/core/attendance';
 import { MINUTE } from '@school-safety/core/common';
 import { NO_BATCH, pickupApi } from '@school-safety/core/pickup';
@@ -195,4 +196,8 @@ test('the uncollected are listed, their guardians reminded, and then the admin a
     'Still at school after a reminder to the guardians: Aarav Sharma, Zoya Khan.',
   ]);
   expect(await day.heard()).toEqual([]);
+
+  await day.approve(await day.check(await day.qrOf()));
+  const open = await admin.call(alertsApi.list, { query: { show: 'open' } });
+  expect(open.items).toMatchObject([{ kind: 'uncollected' }]);
 });

@@ -1,5 +1,6 @@
 import type { SchoolAlertKind } from '@school-safety/core/alerts';
 import type { StaffRole } from '@school-safety/core/common';
+import { closeAlert } from '../alerts/close';
 import { raiseSchoolAlert } from '../alerts/school-alerts';
 import { guardiansOf } from '../guardians/queries';
 import type { Db } from '../platform/database';
@@ -36,4 +37,19 @@ export async function openAlert(
   const alert = { kind, schoolId, studentId, raisedBy: staffId, recipients };
   const alertId = await raiseSchoolAlert(work, alert);
   return { staff, primary, about: { schoolId, studentId, alertId } };
+}
+
+/** A handover answers these by itself. Every other pickup alert waits for a person to resolve it. */
+export async function closeUncollectedAlerts(work: Work & { schoolId: string }, studentId: string) {
+  const open = await work.db
+    .selectFrom('alerts')
+    .select('id')
+    .where('schoolId', '=', work.schoolId)
+    .where('resolvedAt', 'is', null)
+    .where('kind', '=', 'uncollected')
+    .where('studentId', '=', studentId)
+    .execute();
+  for (const { id } of open) {
+    await closeAlert(work, id);
+  }
 }

@@ -50,7 +50,7 @@ export async function schoolDay(db: Db, schoolId: string, day: string) {
     .select(['classes.name as className', BATCH_KEY.as('batchKey'), onRoll(day).as('isOnRoll')])
     .select([STATE.as('state'), isAway.as('away'), IS_OUT.as('out'), hasSchool.as('hasSchool')])
     .select(['sessions.state as storedState', 'sessions.round', 'sessions.checkId'])
-    .select(['sessions.releasedAt', 'sessions.remindAt', 'sessions.chaseAt'])
+    .select(['sessions.releasedAt', 'sessions.rejectedAt', 'sessions.remindAt', 'sessions.chaseAt'])
     .select(['sessions.handoverId', 'sessions.handedOverAt'])
     .orderBy('students.name')
     .orderBy('students.id');

@@ -202,7 +202,9 @@ describe('a refusal', () => {
     await day.guard.call(pickupApi.requeue, { params: { studentId: day.studentId } });
     await failsWith(day.approve(elsewhere, {}, other), 'check_closed');
     await failsWith(day.verify(qr), 'pickup_code_refused');
-    await day.approve(await day.check(await day.qrOf()));
+    const next = await day.check(await day.qrOf());
+    expect([elsewhere.afterRefusal, next.afterRefusal]).toEqual([false, true]);
+    await day.approve(next);
     expect((await day.history()).map(event => event.kind)).toEqual([
       'refused',
       'requeued',

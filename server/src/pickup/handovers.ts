@@ -5,6 +5,7 @@ import { guardiansOf } from '../guardians/queries';
 import type { Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { notFound } from '../platform/sql';
+import { closeUncollectedAlerts } from './alerting';
 import type { Child } from './children';
 import { endCodes } from './codes';
 import { recordEvent, type EventDetails } from './events';
@@ -46,6 +47,7 @@ export async function handOver(
   await move(shift, [child], 'approve', { handoverId, handedOverAt: at });
   await endCodes(shift, [guardianshipId], 'used');
   await logHandoverExits(shift, shift.caller, [{ studentId, handoverId, at, gateId }]);
+  await closeUncollectedAlerts(shift, studentId);
 
   const time = clockTimeOf(at, timeZone);
   (method === 'offline' ? collectedOffline : collected)(

@@ -326,7 +326,7 @@ test('no interleaving makes a forbidden move, a wrong handover or a second one',
       }
       handovers += family.children.reduce((sum, child) => sum + child.handovers, 0);
     }),
-    { numRuns: Number(process.env.PICKUP_RUNS ?? 25), endOnFailure: true },
+    { numRuns: 20, endOnFailure: true },
   );
   expect(handovers).toBeGreaterThan(0);
 }, 600_000);

@@ -53,11 +53,16 @@ test('a stop made offline alerts the admin once it syncs, with its own time', as
   const day = await openAfternoon(world);
   const driver = await day.school.addCollector(day.parent, day.studentId);
   await block(day, driver);
-  const stop = { ...day.offline({ guardianshipId: driver.guardianshipId }), reason: 'other' } as const;
+  const stop = {
+    ...day.offline({ guardianshipId: driver.guardianshipId }),
+    reason: 'other',
+  } as const;
   world.jumpTo('14:30');
   await day.guard.call(pickupApi.syncRefusals, { body: { refusals: [stop, stop] } });
   expect(await day.history()).toMatchObject([{ kind: 'refused', reason: 'blocked', at: stop.at }]);
-  expect(await day.school.admin.takeNotices()).toMatchObject([{ body: expect.stringContaining('14:00') }]);
+  expect(await day.school.admin.takeNotices()).toMatchObject([
+    { body: expect.stringContaining('14:00') },
+  ]);
 });
 
 test('a rightful handover keeps its time, is marked as offline, and syncs once', async () => {
@@ -148,4 +153,21 @@ test('a removal made after the child was taken is no incident', async () => {
   await world.advance(10 * MINUTE);
   await remove(day, driver);
   expect(await day.sync([handover])).toEqual(['handed_over']);
+});
+
+test('a refusal at another gate makes an incident only if it came first', async () => {
+  for (const [given, outcome] of [
+    ['14:05', 'handed_over'],
+    ['14:15', 'incident'],
+  ] as const) {
+    const day = await openAfternoon(world);
+    const driver = await day.school.addCollector(day.parent, day.studentId);
+    const qr = await day.qrOf(driver.person);
+    await remove(day, driver);
+    await day.release();
+    world.jumpTo('14:10');
+    await day.verify(qr);
+    world.jumpTo('14:20');
+    expect(await day.sync([day.offline({ at: world.at(given).toISOString() })])).toEqual([outcome]);
+  }
 });

@@ -68,7 +68,12 @@ const syncEach =
   };
 
 /** The child is gone either way, so the exit is logged, but never as a handover. */
-async function reportIncident(shift: StaffShift, child: Child, given: Handover, reason: IncidentReason) {
+async function reportIncident(
+  shift: StaffShift,
+  child: Child,
+  given: Handover,
+  reason: IncidentReason,
+) {
   const { gate, ...details } = given;
   const { at, collectorName } = details;
   const { studentId } = child;
@@ -126,6 +131,9 @@ export const syncHandovers = syncEach<OfflineHandover>(async (scene, sent) => {
     clientId: sent.clientId,
   };
   const reason = incidentOf({ ...child, at, bar });
+  if (!reason && child.state === 'rejected') {
+    await move(shift, [child], 'requeue');
+  }
   await (reason ? reportIncident(shift, child, given, reason) : handOver(shift, child, given));
   return reason ? 'incident' : 'handed_over';
 });

@@ -40,6 +40,7 @@ export interface PickupTables {
     /** The check that moved the child to verified. */
     checkId: string | null;
     verifiedAt: Date | null;
+    rejectedAt: Date | null;
     handoverId: string | null;
     handedOverAt: Date | null;
     /** From when the child counts as uncollected; null if nobody is expected. */

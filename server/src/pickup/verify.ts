@@ -106,6 +106,7 @@ async function openCheck(
     collector: collectorOf(person),
     score: claim.score,
     needsIdCheck: person.photoId === null,
+    afterRefusal: allowed.some(({ child }) => child.rejectedAt !== null),
     children: ties
       .filter(({ bar }) => bar === null || bar === 'blocked')
       .map(({ child, bar }) => ({

@@ -12,6 +12,7 @@ import { LeaveNotes } from '../../components/attendance/LeaveNotes';
 import { MonthOfDays } from '../../components/attendance/MonthOfDays';
 import { GuardianConsentSection } from '../../components/faces/GuardianConsentSection';
 import { MonthStepper } from '../../components/inputs/MonthStepper';
+import { PickupRows } from '../../components/pickup/family/PickupRows';
 import { useToday } from '../../hooks';
 import {
   useAttendanceHistoryQuery,
@@ -61,6 +62,7 @@ function ChildSections({ child }: ChildSectionsProps) {
       <ChildCard child={child} />
       {link === 'guardian' && (
         <Card rows>
+          <PickupRows studentId={studentId} />
           <ListRow
             icon={Users}
             title={t('child.pickupList')}
@@ -75,7 +77,12 @@ function ChildSections({ child }: ChildSectionsProps) {
         </Card>
       )}
       {link === 'collector' ? (
-        <Banner message={t('child.collectorOnly')} />
+        <>
+          <Card rows>
+            <PickupRows studentId={studentId} />
+          </Card>
+          <Banner message={t('child.collectorOnly')} />
+        </>
       ) : (
         <>
           <MonthStepper

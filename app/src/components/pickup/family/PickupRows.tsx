@@ -7,17 +7,14 @@ import { useTimeFormat } from '../../../hooks';
 import { useOwnPickupsQuery } from '../../../services/pickup/pickup-api';
 import { EarlyPickupSheet } from './EarlyPickupSheet';
 
-/** A guardian's rows on a child's page: the code, and early pickup until the child is released. */
+/** The rows on a child's page: the code and, for a guardian, early pickup until the child is released. */
 export function PickupRows({ studentId }: { studentId: string }) {
   const { t } = useTranslation('pickup');
   const navigation = useNavigation();
   const pickup = useOwnPickupsQuery().data?.find(own => own.studentId === studentId);
   const { clockTime } = useTimeFormat();
   const [asking, setAsking] = useState(false);
-  if (!pickup) {
-    return null;
-  }
-  const request = pickup.earlyRequest ?? undefined;
+  const request = pickup?.earlyRequest ?? undefined;
   const answer =
     request && request.status !== 'cancelled'
       ? t(`early.status.${request.status}`, { time: clockTime(request.time) })
@@ -29,7 +26,7 @@ export function PickupRows({ studentId }: { studentId: string }) {
         title={t('code.title')}
         onPress={() => navigation.navigate('PickupCode', { studentId })}
       />
-      {pickup.isGuardian && pickup.state === 'waiting' && (
+      {pickup?.isGuardian && pickup.state === 'waiting' && (
         <ListRow
           icon={Clock}
           title={t('early.title')}

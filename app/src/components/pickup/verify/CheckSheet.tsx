@@ -90,6 +90,7 @@ export function CheckSheet({ desk, check, proof }: CheckSheetProps) {
           }
         />
       </CollectorPortrait>
+      {check.afterRefusal && <Banner tone="warning" message={t('check.afterRefusal')} />}
       {mayApprove ? (
         <>
           <CheckChildren

@@ -44,6 +44,7 @@ export const pickup = statements(`
     released_at timestamptz,
     check_id uuid,
     verified_at timestamptz,
+    rejected_at timestamptz,
     handover_id uuid references pickup_events,
     handed_over_at timestamptz,
     remind_at timestamptz,
