@@ -91,6 +91,4 @@ export type EventResult = z.infer<typeof eventResult>;
 export const eventBatch = z.object({
   // Each is checked on its own, so that a malformed one never fails the others.
   events: z.array(z.union([gateEvent, z.unknown()])).max(MAX_EVENTS_PER_BATCH, 'too_long'),
-  /** Now, on the clock that timed the events. If that clock is wrong, they are all corrected. */
-  sentAt: z.iso.datetime({ offset: true }).optional(),
 });

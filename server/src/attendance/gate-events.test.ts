@@ -1,5 +1,4 @@
-import { attendanceApi } from '@school-safety/core/attendance';
-import { DAY, HOUR, MINUTE, after } from '@school-safety/core/common';
+import { DAY, MINUTE, after } from '@school-safety/core/common';
 import { studentsApi } from '@school-safety/core/students';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -158,11 +157,12 @@ it('undoes a wrong match, and texts the correction if the entry was texted', asy
   expect(await dayOn()).toMatchObject({ status: 'expected', events: [{ undone: true }] });
 });
 
-it('corrects the times of a phone whose clock is wrong', async () => {
-  const { guard, scanAt, dayOn } = await openMorning(world);
-  const sentAt = after(world.now, 3 * HOUR).toISOString();
-  await guard.call(attendanceApi.record, { body: { events: [scanAt('10:20')], sentAt } });
-  expect((await dayOn()).entryAt).toBe(world.at('07:20').toISOString());
+it("refuses more events for one child's day than any gate could make", async () => {
+  const { sync, scanAt } = await openMorning(world);
+  const results = await sync(...Array.from({ length: 101 }, () => scanAt('07:20')));
+  expect(results.filter(result => result.outcome === 'rejected')).toMatchObject([
+    { reason: 'too_many' },
+  ]);
 });
 
 it('keeps stored scans from being changed or deleted', async () => {
