@@ -7,7 +7,7 @@ import { translate } from '../../i18n';
 import { shortcutsFor } from '../../navigation/registry';
 import { tabsFor } from '../../navigation/tabs';
 import { spacing } from '../../themes';
-import { Card, IconDisc, Row, SectionHeading, Text } from '..';
+import { Card, IconDisc, ListRow, Row, SectionHeading, Text } from '..';
 
 const MORE = { route: 'More', label: 'tabs.More', icon: LayoutGrid } as const;
 
@@ -24,6 +24,17 @@ export function ShortcutGrid() {
   if (tiles.length === 0) {
     return null;
   }
+  const open = (route: string) => () => navigation.dispatch(CommonActions.navigate(route));
+  // Too few to fill a row of tiles.
+  if (tiles.length < 3) {
+    return (
+      <Card rows>
+        {tiles.map(({ route, label, icon }) => (
+          <ListRow key={label} icon={icon} title={translate(label)} onPress={open(route)} />
+        ))}
+      </Card>
+    );
+  }
   return (
     <>
       <SectionHeading title={t('home.shortcuts')} />
@@ -31,7 +42,7 @@ export function ShortcutGrid() {
         {tiles.map(({ route, label, icon }) => (
           <Card
             key={label}
-            onPress={() => navigation.dispatch(CommonActions.navigate(route))}
+            onPress={open(route)}
             style={[styles.tile, wide ? styles.half : styles.third]}
           >
             <IconDisc icon={icon} />
