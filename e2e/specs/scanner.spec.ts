@@ -6,6 +6,7 @@ import {
   expect,
   expectAccessible,
   field,
+  openFromMore,
   openTab,
   screenshot,
   sheet,
@@ -59,7 +60,10 @@ test('acceptance 3: a face scanned before the start tells the parent "Entered" a
     { name: 'Aarav Sharma', type: 'entry', source: 'face' },
     { name: 'Bina Das', type: 'entry', source: 'face' },
   ]);
-  expect(school.id).toBeTruthy();
+
+  const office = await openApp(school.admin);
+  await openFromMore(office, 'Attendance log');
+  await expect(button(office, /Aarav Sharma.*7:30 am/)).toBeVisible();
 });
 
 test('acceptance 4: the same student scanned again within a minute makes no new event', async ({
@@ -128,6 +132,11 @@ test('acceptance 11: three students taken offline sync with their original times
   await expect(tile(page, 'Bina Das').getByRole('img').first()).toBeVisible();
   await screenshot(page, 'grid');
   await button(page, 'Log 2 entries').click();
+  await expect(tile(page, 'Bina Das')).toContainText('Entry saved');
+  await page.clock.setFixedTime('2010-01-01T00:00:00Z');
+  await button(page, 'Close').click();
+  await button(page, 'Pick by hand').click();
+  await expect(sheet(page)).toContainText("This phone's clock is wrong.");
   await button(page, 'Close').click();
   await button(page, /^Waiting to be sent: 3/).click();
   await screenshot(page, 'queue');
@@ -146,8 +155,11 @@ test('acceptance 11: three students taken offline sync with their original times
   await page.reload();
   await expect(button(page, /^Waiting to be sent: 3/)).toBeVisible();
   await screenshot(page, 'guard-home');
-  await page.unrouteAll({ behavior: 'wait' });
   await button(page, /^Waiting to be sent: 3/).click();
+  await page.unrouteAll({ behavior: 'wait' });
+  // A change of network ends the wait between tries.
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
   await expect(shown(page, 'Everything has been sent')).toBeVisible();
 
   const later = after(start, 5 * 60 * SECOND);
@@ -232,4 +244,27 @@ test('a lingering child is asked about, and one who needs a guardian is stopped'
   await expect
     .poll(async () => (await storedScans(world)).map(({ type }) => type))
     .toEqual(['entry', 'exit', 'undo']);
+});
+
+test('a guardian withdraws consent in the app, the gate forgets the face, and they consent again', async ({
+  world,
+  openApp,
+}) => {
+  const { guard, aarav } = await setUp(world);
+  const { page, camera } = await openScanner(openApp, guard);
+  const parent = await openApp(aarav.parent, { theme: 'light' });
+  await parent.getByTestId('child-card').click();
+  await button(parent, 'Withdraw consent').click();
+  await button(parent, 'Withdraw and delete').click();
+  await expect(shown(parent, 'Consent was withdrawn on 7 Jan 2027')).toBeVisible();
+  await screenshot(parent, 'withdrawn');
+
+  await camera.showFace(0, 3);
+  await expect(sheet(page).getByRole('checkbox')).toHaveText([/Bina Das/]);
+
+  await button(parent, 'Read and give consent').click();
+  await screenshot(parent, 'notice');
+  await expectAccessible(parent);
+  await button(parent, 'I agree').click();
+  await expect(parent.getByTestId('face-consent')).toContainText(/Needs photos.*In the app/);
 });

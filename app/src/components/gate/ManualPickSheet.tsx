@@ -1,13 +1,14 @@
 import type { Direction } from '@school-safety/core/attendance';
+import { HOUR, after } from '@school-safety/core/common';
 import type { GateRoster, GateStudent } from '@school-safety/core/matching';
 import { SearchX } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button, Chips, EmptyState, List, SearchField, Sheet, Text } from '..';
+import { Banner, Button, Chips, EmptyState, List, SearchField, Sheet, Text } from '..';
 import { useManualPick } from '../../hooks/useManualPick';
 import { DIRECTION_ICONS } from '../../hooks/usePassingSummary';
-import { useTimeFormat } from '../../hooks';
+import { useNow, useTimeFormat } from '../../hooks';
 import type { PickRequest } from '../../services/gate/gate-actions';
 import { sizes } from '../../themes';
 import { StudentTile } from './StudentTile';
@@ -32,6 +33,8 @@ export function ManualPickSheet(props: ManualPickSheetProps) {
   const pick = useManualPick(roster.students, request.shortlist);
   const [busy, setBusy] = useState(false);
   const { chosen } = pick;
+  // A flat battery can reset the clock, and offline nothing else would show it.
+  const isClockBehind = useNow() < after(roster.fetchedAt, -HOUR);
 
   async function log() {
     setBusy(true);
@@ -67,6 +70,7 @@ export function ManualPickSheet(props: ManualPickSheetProps) {
         </>
       }
     >
+      {isClockBehind && <Banner tone="danger" message={t('pick.wrongClock')} />}
       <SearchField label={t('pick.search')} value={pick.typed} onChangeText={pick.type} />
       <Chips
         hideLabel

@@ -27,7 +27,7 @@ export function StudentTile({ student, note, chosen, onPress }: StudentTileProps
       style={[styles.tile, surface]}
     >
       <Avatar name={student.name} photoUrl={student.photoUrl} size={72} />
-      <Text variant="caption" centered numberOfLines={3} style={styles.name}>
+      <Text variant="caption" centered style={styles.name}>
         {student.name}
       </Text>
       <Text variant="badge" muted centered numberOfLines={2}>
@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 2,
   },
-  name: { fontWeight: '700' },
+  name: { fontWeight: '500' },
   tick: { position: 'absolute', top: 2, right: 2 },
 });

@@ -2,13 +2,12 @@ import { MINUTE, SECOND } from '@school-safety/core/common';
 import type { AppStore } from '../../redux/store';
 import { selectPending, settled, type Queued } from '../../redux/sync-slice';
 import { observable } from '../../utils/observable';
-import { api, toFailure, type ApiFailure } from '../api';
+import { api, toFailure, type ApiFailure, type Tag } from '../api';
 import { online } from '../network/connection';
 import { SENDERS, sendBatch, type WorkKind } from './senders';
 
 const FIRST_WAIT = 2 * SECOND;
 const LONGEST_WAIT = MINUTE;
-const KINDS = Object.keys(SENDERS) as WorkKind[];
 
 /** Why the queue is waiting to try again; null while it flows. */
 export const syncFailure = observable<ApiFailure | null>(null);
@@ -56,18 +55,23 @@ async function deliver(store: AppStore, kind: WorkKind, batch: Queued[], signal:
   store.dispatch(settled({ ids: batch.map(item => item.id), refused }));
 }
 
-async function drain(store: AppStore, kind: WorkKind, signal: AbortSignal) {
-  const { batchSize, invalidates } = SENDERS[kind];
-  const nextBatch = () =>
-    selectPending(store.getState())
-      .filter(item => item.kind === kind)
-      .slice(0, batchSize);
-
-  if (nextBatch().length > 0) {
-    for (let batch = nextBatch(); batch.length > 0 && !signal.aborted; batch = nextBatch()) {
-      await deliver(store, kind, batch, signal);
+/** Work goes in the order it was done, so that the server hears of a handover before its exit. */
+async function drain(store: AppStore, signal: AbortSignal) {
+  const changed = new Set<Tag>();
+  try {
+    for (;;) {
+      const pending = selectPending(store.getState());
+      const kind = pending[0]?.kind;
+      if (!kind || signal.aborted) {
+        return;
+      }
+      const { batchSize, invalidates } = SENDERS[kind];
+      const end = pending.findIndex((item, index) => item.kind !== kind || index === batchSize);
+      await deliver(store, kind, end < 0 ? pending : pending.slice(0, end), signal);
+      invalidates.forEach(tag => changed.add(tag));
     }
-    store.dispatch(api.util.invalidateTags(invalidates));
+  } finally {
+    store.dispatch(api.util.invalidateTags([...changed]));
   }
 }
 
@@ -83,10 +87,7 @@ export function startSync(store: AppStore): () => void {
       return;
     }
     sending = true;
-    let failure: ApiFailure | null = null;
-    for (const kind of KINDS) {
-      await drain(store, kind, stopped.signal).catch(error => (failure ??= toFailure(error)));
-    }
+    const failure = await drain(store, stopped.signal).then(() => null, toFailure);
     sending = false;
     if (stopped.signal.aborted) {
       return;

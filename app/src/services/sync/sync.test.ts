@@ -83,9 +83,9 @@ test('field case 10: 3,000 queued scans survive a restart, and are each sent onc
 test.each([
   ['no network', () => undefined],
   ['a server fault', () => problem(500, 'internal')],
-  ['a role that may not send it', () => problem(403, 'forbidden')],
-  ['an answer that skips it', () => ({ data: { results: [] } })],
-])('with %s it is kept, and tried less and less often', async (_, answer) => {
+  ['a 403', () => problem(403, 'forbidden')],
+  ['an answer without its result', () => ({ data: { results: [] } })],
+])('after %s, work is kept and tried less and less often', async (_, answer) => {
   const requests = fakeServer(answer);
   stop = startSync(store);
   store.dispatch(enqueue([scan('a')]));
