@@ -53,7 +53,7 @@ export function SyncSheet({ onClose }: SyncSheetProps) {
 function WorkRow({ item }: { item: Queued | Refused }) {
   const { t } = useTranslation('gate');
   const dispatch = useAppDispatch();
-  const what = item.kind === 'gateEvent' ? (item.body.type ?? 'entry') : 'handover';
+  const what = item.kind === 'gateEvent' ? (item.body.type ?? 'entry') : item.kind;
   const summary = `${t(`sync.kinds.${what}`)} · ${useTimeFormat().dayAndTime(item.queuedAt)}`;
   if (!('refusal' in item)) {
     return <ListRow icon={CloudUpload} title={item.label} subtitle={summary} />;

@@ -4,7 +4,8 @@ import { fakeServer } from '../../testing/fake-server';
 import { signInAsGuard, startApp } from '../../testing/start-app';
 import { online } from '../network/connection';
 import { deviceStorage } from '../storage/device-storage';
-import { noteServerTime } from '../time/server-clock';
+import { enqueue } from '../sync';
+import { noteServerTime, serverNow } from '../time/server-clock';
 import { logByHand, scanFace } from './gate-actions';
 import { sendHeartbeat, slowLink } from './link-quality';
 import { needsGuard } from './passing';
@@ -83,4 +84,14 @@ test('offline, a child who needs a guardian is stopped on the way out, with thre
     { student: asha, scan: { type: 'exit' } },
   ]);
   expect(Vibration.vibrate.mock.calls).toEqual([[[0]], [[0, 600, 600]]]);
+});
+
+test('a handover waiting on this phone clears the exit that follows it, but not the next day', async () => {
+  online.set(false);
+  const body = { studentId: 'asha', at: serverNow().toISOString() };
+  store.dispatch(enqueue([{ kind: 'handover', label: 'Asha', body }]));
+  await store.dispatch(logByHand({ ...arrivals, type: 'exit' }, [asha]));
+  jest.advanceTimersByTime(86_400_000);
+  await store.dispatch(logByHand({ ...arrivals, type: 'exit' }, [asha]));
+  expect(store.getState().gate.passings.map(needsGuard)).toEqual([true, false]);
 });

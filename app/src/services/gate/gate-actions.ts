@@ -1,8 +1,10 @@
 import { attendanceApi, withinRepeatWindow, type Direction } from '@school-safety/core/attendance';
+import { HOUR } from '@school-safety/core/common';
 import type { FaceSample } from '@school-safety/core/face';
 import { gateApi, type Doubt, type GateStudent, type Likeness } from '@school-safety/core/matching';
 import { passingsNoted } from '../../redux/gate-slice';
 import type { AppThunk } from '../../redux/store';
+import { selectPending, type Queued } from '../../redux/sync-slice';
 import { newClientId } from '../../utils/client-id';
 import { callApi } from '../api';
 import { enqueue } from '../sync';
@@ -27,6 +29,11 @@ export interface PickRequest {
    */
   scan?: { clientId: string; at: string };
 }
+
+type Unsent = Pick<Passing, 'student' | 'scan' | 'others'>;
+
+/** Long enough to walk out; yesterday's handover, still unsent, must clear nobody. */
+const HANDOVER_COVERS = HOUR;
 
 const stamp = () => ({ clientId: newClientId(), at: serverNow().toISOString() });
 
@@ -55,8 +62,20 @@ export const scanFace =
     return null;
   };
 
+/** Without the server, the only handovers known are those that wait on this phone. */
+function resultOffline({ student, scan }: Unsent, pending: Queued[]): Passing['result'] {
+  const isHandedOver = pending.some(
+    ({ kind, body }) =>
+      kind === 'handover' &&
+      body.studentId === student.id &&
+      Date.parse(scan.at) - Date.parse(body.at) < HANDOVER_COVERS,
+  );
+  const mustStay = scan.type === 'exit' && student.needsGuardian && !isHandedOver;
+  return { outcome: 'queued', verdict: mustStay ? 'stop' : 'clear' };
+}
+
 const record =
-  (unsent: Pick<Passing, 'student' | 'scan' | 'others'>[]): AppThunk<Promise<void>> =>
+  (unsent: Unsent[]): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     // Read first: a session that ends during the call must not cost the school these scans.
     const schoolId = getState().session.user?.schoolId;
@@ -71,8 +90,12 @@ const record =
       dispatch(enqueue(work, schoolId));
     }
     if (getState().session.user?.schoolId === schoolId) {
-      const resultAt = (index: number) => answer?.results[index] ?? { outcome: 'queued' as const };
-      dispatch(announce(unsent.map((passing, index) => ({ ...passing, result: resultAt(index) }))));
+      const pending = selectPending(getState());
+      const passings = unsent.map((passing, index) => ({
+        ...passing,
+        result: answer?.results[index] ?? resultOffline(passing, pending),
+      }));
+      dispatch(announce(passings));
     }
   };
 

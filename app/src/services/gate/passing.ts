@@ -1,11 +1,11 @@
-import type { Direction, EventResult, GateScan } from '@school-safety/core/attendance';
+import type { Direction, EventResult, ExitVerdict, GateScan } from '@school-safety/core/attendance';
 import type { GateStudent, Likeness } from '@school-safety/core/matching';
 
 /** One child at this phone's gate: what was sent, and what came of it. */
 export interface Passing {
   student: GateStudent;
   scan: GateScan & { type: Direction };
-  result: EventResult | { outcome: 'queued' };
+  result: EventResult | { outcome: 'queued'; verdict: ExitVerdict };
   /** The next likeliest, when a face was matched. */
   others?: Likeness[];
   /** When the result came, by the phone's own clock. */
@@ -19,11 +19,8 @@ export const passingKey = ({ scan }: Passing): string => `${scan.clientId} ${sca
 export const isSamePassing = (one: Passing, other: Passing): boolean =>
   passingKey(one) === passingKey(other);
 
-/** Without the server's word on a handover, any child who needs a guardian is stopped. */
-export const isStop = ({ student, scan, result }: Passing): boolean =>
-  result.outcome === 'queued'
-    ? scan.type === 'exit' && student.needsGuardian
-    : result.outcome === 'logged' && result.verdict === 'stop';
+export const isStop = ({ result }: Passing): boolean =>
+  'verdict' in result && result.verdict === 'stop';
 
 /** Such a passing holds the scanner until the guard deals with it. */
 export const needsGuard = (passing: Passing): boolean =>

@@ -33,7 +33,6 @@ const pickupFaults = ({ results }: { results: OfflineResult[] }) =>
     outcome === 'incident' || outcome === 'invalid' ? `offlineFaults.${outcome}` : null,
   );
 
-/** In the order of sending: a child's entry goes before their handover. */
 export const SENDERS: { [Kind in WorkKind]: Sender<Bodies[Kind]> } = {
   gateEvent: {
     // Under the server's limit, so that a batch gets through a slow link within the timeout.

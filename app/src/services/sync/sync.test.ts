@@ -1,4 +1,5 @@
 import { gateEvent } from '@school-safety/core/attendance';
+import { offlineHandover, offlineRefusal } from '@school-safety/core/pickup';
 import { translateCode } from '../../i18n';
 import { signedOut } from '../../redux/persistence';
 import { selectPending, selectRefused } from '../../redux/sync-slice';
@@ -19,7 +20,7 @@ const pass = milliseconds => jest.advanceTimersByTimeAsync(milliseconds);
 
 const accept = ({ body }) => ({
   data: {
-    results: body.events.map(({ clientId }) =>
+    results: Object.values(body)[0].map(({ clientId }) =>
       clientId === 'bad' ? { outcome: 'rejected', reason: 'not_on_roll' } : { outcome: 'logged' },
     ),
   },
@@ -78,6 +79,18 @@ test('field case 10: 3,000 queued scans survive a restart, and are each sent onc
   expect(requests).toHaveLength(15);
   await restart();
   expect(labels(selectPending)).toEqual([]);
+});
+
+test('an exit never overtakes the handover before it', async () => {
+  const requests = fakeServer(accept);
+  store.dispatch(enqueue([scan('entry'), { ...scan('handover'), kind: 'handover' }, scan('exit')]));
+  stop = startSync(store);
+  await pass(0);
+  expect(requests.map(({ body }) => Object.keys(body)[0])).toEqual([
+    'events',
+    'handovers',
+    'events',
+  ]);
 });
 
 test.each([
@@ -148,5 +161,7 @@ test('a queue stored by release 0.1 opens, and what it sends is still valid', as
     { clientId: 'scan-2', type: 'exit', confirmed: true },
     { clientId: 'scan-3', type: 'undo', undoes: 'scan-1' },
   ]);
+  expect(offlineRefusal.parse(requests[1].body.refusals[0]).clientId).toBe('refusal-1');
+  expect(offlineHandover.parse(requests[2].body.handovers[0]).clientId).toBe('handover-1');
   expect(labels(selectPending)).toEqual([]);
 });
