@@ -1,3 +1,4 @@
+import { DAY } from '@school-safety/core/common';
 import { facesApi } from '@school-safety/core/matching';
 import { faceAlike, madeUpFace } from '@school-safety/core/matching/testing';
 import { studentsApi } from '@school-safety/core/students';
@@ -51,7 +52,7 @@ it("never tries a face against students' templates", async () => {
   expect(await find()).toMatchObject({ userId: parent.id });
 });
 
-it('stops finding a guardian whose only child has left', async () => {
+it('stops finding a guardian whose only child has left, and then deletes their face', async () => {
   const { studentId, parent } = await school.addFamily();
   await enrolOwn(parent);
   await school.admin.call(studentsApi.withdraw, {
@@ -59,6 +60,12 @@ it('stops finding a guardian whose only child has left', async () => {
     body: { on: world.today },
   });
   expect(await find()).toBeNull();
+
+  const { parent: staying } = await school.addFamily();
+  await enrolOwn(staying);
+  await world.advance(2 * DAY);
+  expect((await parent.call(facesApi.getOwn)).template).toBeNull();
+  expect((await staying.call(facesApi.getOwn)).template).not.toBeNull();
 });
 
 it("stores no face for someone on nobody's list", async () => {

@@ -1,5 +1,5 @@
 import type { AuditAction } from '@school-safety/core/audit';
-import { dayOf, type BodyOf } from '@school-safety/core/common';
+import { HOUR, addDays, dayOf, type BodyOf } from '@school-safety/core/common';
 import type { FaceSample } from '@school-safety/core/face';
 import {
   decideMatch,
@@ -12,10 +12,19 @@ import type { AuditDetails } from '../audit/tables';
 import { childrenOf } from '../guardians/queries';
 import type { Context, Reader } from '../platform/context';
 import type { Db } from '../platform/database';
+import type { Sweep } from '../platform/feature';
 import { transact, type Work } from '../platform/work';
 import { hasNotLeft } from '../students/queries';
 import { nearestIn, updateIndex } from './face-index';
 import { describeTemplate, sealTemplate, templateFrom } from './templates';
+
+/** Everyone who is or was on the list of a student still at school. */
+const listedPeople = (db: Db, day: string) =>
+  db
+    .selectFrom('guardianships')
+    .innerJoin('students', 'students.id', 'guardianships.studentId')
+    .select('guardianships.userId')
+    .where(hasNotLeft(day));
 
 /**
  * The person on a list of this school whom a face shows, by the gate's match rule. Removed and
@@ -39,12 +48,7 @@ export async function findGuardianByFace(
     .where(
       'userId',
       'in',
-      db
-        .selectFrom('guardianships')
-        .innerJoin('students', 'students.id', 'guardianships.studentId')
-        .select('guardianships.userId')
-        .where('guardianships.schoolId', '=', schoolId)
-        .where(hasNotLeft(dayOf(now, timeZone))),
+      listedPeople(db, dayOf(now, timeZone)).where('guardianships.schoolId', '=', schoolId),
     )
     .execute();
   const index = await updateIndex(reader, 'guardianFaces', schoolId, listed);
@@ -109,3 +113,18 @@ export const deleteOwnFace = (ctx: Context, userId: string) =>
     }
     return { template: null };
   });
+
+export const unneededGuardianFaces: Sweep = {
+  name: 'delete the faces of guardians whose children have all left',
+  everyMs: 6 * HOUR,
+  run({ db, clock }) {
+    // Yesterday in UTC has begun in every school's zone.
+    const listed = listedPeople(db, addDays(dayOf(clock.now(), 'UTC'), -1));
+    return db
+      .deleteFrom('guardianFaces')
+      .where(({ not, exists, ref }) =>
+        not(exists(listed.where('guardianships.userId', '=', ref('guardianFaces.userId')))),
+      )
+      .execute();
+  },
+};

@@ -8,7 +8,7 @@ import { studentFor } from '../students/access';
 import { giveConsent, leaversFaces, recordConsent, withdrawConsent } from './consent';
 import { enrolStudent } from './enrolment';
 import { readRoster, touchGate } from './gates';
-import { deleteOwnFace, enrolOwnFace, readOwnFace } from './guardian-faces';
+import { deleteOwnFace, enrolOwnFace, readOwnFace, unneededGuardianFaces } from './guardian-faces';
 import { readFaceHealth } from './health';
 import { scanFace } from './scan';
 import { selfChecks } from './self-check';
@@ -70,5 +70,5 @@ export const facesFeature: Feature = {
     ),
     route(api.deleteOwn, ['signedIn'], ({ ctx, caller }) => deleteOwnFace(ctx, caller.userId)),
   ],
-  sweeps: [leaversFaces, selfChecks],
+  sweeps: [leaversFaces, unneededGuardianFaces, selfChecks],
 };
