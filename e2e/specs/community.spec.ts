@@ -1,6 +1,7 @@
 import { alertsApi } from '@school-safety/core/alerts';
 import { mapLinkOf } from '@school-safety/core/geo';
 import { guardiansApi } from '@school-safety/core/guardians';
+import { messagesApi } from '@school-safety/core/messages';
 import { volunteersApi } from '@school-safety/core/volunteers';
 import { newPlace, northOf } from '@school-safety/server/testing/safety';
 import {
@@ -138,4 +139,37 @@ test('a parent and a teacher exchange messages, and a retry sends nothing twice'
   await openTab(teacher, 'Home');
   await expect(button(teacher, 'Messages')).toBeVisible();
   await screenshot(teacher, 'home-teacher');
+});
+
+test('a long thread opens at its end, and earlier messages load on request', async ({
+  world,
+  openApp,
+}) => {
+  const school = await world.createSchool();
+  const { parent, studentId } = await school.addFamily();
+  const body = { studentId, parentId: parent.id, desk: 'admin' } as const;
+  const params = { threadId: (await parent.call(messagesApi.openThread, { body })).id };
+  const send = (text: string) =>
+    school.admin.call(messagesApi.send, { params, body: { clientId: text, text } });
+  for (let number = 1; number <= 55; number++) {
+    await send(`Note-${number}.`);
+  }
+  await parent.takeNotices();
+  const page = await openApp(parent);
+  await openTab(page, 'Messages');
+  await button(page, /^School office.*55 unread/).click();
+  await expect(shown(page, 'Note-55.')).toBeInViewport();
+  await send('Note-56.');
+  await expect(shown(page, 'Note-56.')).toBeInViewport();
+
+  async function scrollUpTo(target) {
+    await page.mouse.move(180, 300);
+    await expect(async () => {
+      await page.mouse.wheel(0, -3000);
+      await expect(target).toBeInViewport({ timeout: 1000 });
+    }).toPass();
+  }
+  await scrollUpTo(button(page, 'Show earlier messages'));
+  await button(page, 'Show earlier messages').click();
+  await scrollUpTo(shown(page, 'Note-1.'));
 });

@@ -61,7 +61,7 @@ test('acceptance 12: a journey 15 minutes overdue with no confirmation escalates
   await expectAccessible(page);
 
   await world.setTime('07:49');
-  await expect(button(page, /^Journey SOS · Yours/)).toBeVisible();
+  await expect(button(page, /^Journey SOS · Your alert/)).toBeVisible();
   await button(watcher, 'Open the SOS').click();
   await expect(shown(watcher, 'Journey SOS · Priya Das')).toBeVisible();
   expect((await world.texts(contact.phone)).at(-1).text).toMatch(/^SOS: Priya Das.*maps/);

@@ -77,7 +77,7 @@ test('acceptance 9: an SOS reaches both contacts, and their map follows it', asy
   await moveTo(page, northOf(place, 2000));
   await expect(pin(meera, 'Priya Das', northOf(place, 2000))).toBeVisible();
   await screenshot(page, 'home-with-sos');
-  await button(page, /^SOS · Yours/).click();
+  await button(page, /^SOS · Your alert/).click();
   await sayImSafe(page);
   await expect(shown(meera, 'The location is no longer shared.')).toBeVisible();
   await expect(pin(meera, 'Priya Das')).toHaveCount(0);
@@ -151,9 +151,24 @@ test('without the server an SOS opens a text, outlives a restart and is then sto
   await page.unroute('**/alerts');
   await page.route('**/alerts', route => route.fetch().then(() => route.abort()), { times: 1 });
   await expect(shown(page, 'Not sent yet')).toHaveCount(0);
-  await expect(button(page, /^SOS · Yours/)).toBeVisible();
+  await expect(button(page, /^SOS · Your alert/)).toBeVisible();
   expect(await alertsIn(world)).toHaveLength(1);
   expect(await contact.notices()).toHaveLength(1);
+});
+
+test('an unsent SOS that is called off is never sent', async ({ world, openApp }) => {
+  const page = await openApp(await world.signIn());
+  await expect(shown(page, 'No trusted contacts yet')).toBeVisible();
+  await page.route('**/alerts', route => route.abort());
+  await button(page, 'Send SOS').click();
+  await button(page, "I'm safe, stop trying").click();
+  await button(sheet(page), "I'm safe, stop trying").click();
+  await expect(button(page, 'Send SOS')).toBeVisible();
+  await page.unrouteAll();
+  await page.reload();
+  await expect(shown(page, 'No trusted contacts yet')).toBeVisible();
+  await expect(shown(page, 'Not sent yet')).toHaveCount(0);
+  expect(await alertsIn(world)).toEqual([]);
 });
 
 test('field case 19: when pings stop, the map gives the age of the last fix', async ({

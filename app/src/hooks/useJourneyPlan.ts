@@ -8,6 +8,7 @@ import { newClientId } from '../utils/client-id';
 import { useLiveFix } from './useLiveFix';
 import { useNow } from './useNow';
 import { usePermission } from './usePermission';
+import { useStayAwake } from './useStayAwake';
 import { useTimeFormat } from './useTimeFormat';
 
 const USUAL_LENGTH = 30 * MINUTE;
@@ -22,7 +23,9 @@ export function useJourneyPlan() {
   const fix = useLiveFix();
   const here = usePermission('location').state === 'granted' ? fix : null;
   const contacts = useContactsQuery().data?.contacts ?? [];
-  const [start, { isLoading, error }] = useStartJourneyMutation();
+  const [start, { isLoading, isSuccess, error }] = useStartJourneyMutation();
+  const starting = isLoading || isSuccess;
+  useStayAwake(starting);
   const [clientId] = useState(newClientId);
   const [[destination, ...waypoints], setPins] = useState<Point[]>([]);
   const [chosenTime, setTime] = useState<string>();
@@ -39,7 +42,7 @@ export function useJourneyPlan() {
     ...{ here, roughStart, destination, waypoints, route, contacts, error },
     ...{ time, setTime, arrival, sharedWith, setSharedWith },
     roughPolyline: roughRoute ? encodeRoute(roughRoute) : null,
-    starting: isLoading,
+    starting,
     addPin: (place: Point) => setPins(pins => [...pins, place].slice(0, MAX_WAYPOINTS + 1)),
     undoPin: () => setPins(pins => pins.slice(0, -1)),
     start() {

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { MINUTE } from '@school-safety/core/common';
 import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 import {
   useMarkThreadReadMutation,
   useThreadMessagesInfiniteQuery,
 } from '../services/messages/messages-api';
+import { useInFront } from './useInFront';
 import { usePolling } from './usePolling';
 
 /** A thread's messages, oldest first, marked as read while they are in front. */
@@ -20,7 +19,7 @@ export function useThread(threadId: string) {
   const thread = pages?.[0]?.thread;
 
   const [markRead] = useMarkThreadReadMutation();
-  const isInFront = useIsFocused() && AppState.currentState === 'active';
+  const isInFront = useInFront();
   const position = isInFront && thread?.unread ? messages.at(-1)?.position : undefined;
   useEffect(() => {
     if (position) {

@@ -1,5 +1,5 @@
 import { MINUTE } from '../common';
-import { type Point, metresBetween } from '../geo';
+import { type Fix, type Point, metresBetween } from '../geo';
 
 export const VOLUNTEER_RANGE_METRES = 3000;
 export const MAX_VOLUNTEERS_CALLED = 5;
@@ -20,3 +20,7 @@ export function nearestVolunteers<Candidate extends Point>(place: Point, candida
       distanceMetres: Math.max(1, Math.ceil(metres / DISTANCE_STEP_METRES)) * DISTANCE_STEP_METRES,
     }));
 }
+
+/** Recent enough to send people to. It covers the last fix of a journey whose phone went dead. */
+export const isWorthSearching = ({ at }: Fix, now: Date): boolean =>
+  now.getTime() - Date.parse(at) <= 15 * MINUTE;

@@ -1,15 +1,15 @@
 import { alertProblems, isSos } from '@school-safety/core/alerts';
 import { commonProblems } from '@school-safety/core/common';
 import { sql } from 'kysely';
-import { RECIPIENT_COLUMNS } from '../accounts/queries';
+import { RECIPIENT_COLUMNS, recipientsById } from '../accounts/queries';
 import type { Context } from '../platform/context';
 import type { Caller } from '../platform/http/route';
 import { notFound } from '../platform/sql';
-import { transact } from '../platform/work';
+import { transact, type Work } from '../platform/work';
 import { closeAlert } from './close';
-import { helpNotNeeded, nameInText, safeAgain } from './notices';
+import { helpNotNeeded, nameInText, resolvedBySchool, safeAgain } from './notices';
 import { mayResolve, visibleAlert } from './reading';
-import { about, circleOf, reachable } from './telling';
+import { about, circleOf, reachable, type Emergency } from './telling';
 
 export function acknowledgeAlert(ctx: Context, caller: Caller, alertId: string) {
   return transact(ctx, async ({ db, now }) => {
@@ -55,30 +55,33 @@ export function resolveAlert(ctx: Context, caller: Caller, alertId: string) {
       throw commonProblems.forbidden();
     }
     const closed = await closeAlert(work, alertId);
-    if (!closed?.userId) {
-      return;
+    if (closed?.userId) {
+      await callOff(work, { ...closed, person: { ...seen, userId: closed.userId } }, caller);
     }
-    const told = await work.db
-      .selectFrom('alertRecipients')
-      .innerJoin('users', 'users.id', 'alertRecipients.userId')
-      .select([...RECIPIENT_COLUMNS, 'role'])
-      .where('alertId', '=', alertId)
-      .where('declinedAt', 'is', null)
-      .where('users.id', '!=', caller.userId)
-      .execute();
-    const emergency = { ...closed, person: { ...seen, userId: closed.userId } };
-    const { subject, ...ids } = about(emergency);
-    const correction = { ...ids, corrects: subject };
-    // Only the person themselves can say that they are safe, and volunteers may not know who it is.
-    const circle = await circleOf(work.db, closed.userId, closed.schoolId, isSos(closed.kind));
-    const toldIds = new Set(told.map(({ userId }) => userId));
-    const toldCircle = circle.filter(({ userId }) => toldIds.has(userId));
-    const volunteers = told.filter(({ role }) => role === 'volunteer');
-    if (seen.role === 'owner') {
-      const name = nameInText(caller);
-      safeAgain(work, reachable(emergency, toldCircle), { name }, correction);
-    }
-    const others = seen.role === 'owner' ? volunteers : toldCircle;
-    helpNotNeeded(work, reachable(emergency, others), {}, correction);
   });
+}
+
+/** Tells those who heard of an emergency, and are still entitled to, that it is over. */
+async function callOff(work: Work, emergency: Emergency, closer: Caller): Promise<void> {
+  const { id: alertId, kind, person, schoolId } = emergency;
+  const told = await work.db
+    .selectFrom('alertRecipients')
+    .innerJoin('users', 'users.id', 'alertRecipients.userId')
+    .select([...RECIPIENT_COLUMNS, 'role'])
+    .where('alertId', '=', alertId)
+    .where('declinedAt', 'is', null)
+    .where('users.id', '!=', closer.userId)
+    .execute();
+  const circle = await circleOf(work.db, person.userId, schoolId, isSos(kind));
+  const toldCircle = told.filter(one => circle.some(({ userId }) => userId === one.userId));
+  const volunteers = told.filter(({ role }) => role === 'volunteer');
+  const correction = { alertId, corrects: about(emergency).subject };
+  // Only the person themselves can say that they are safe, and volunteers may not know who it is.
+  if (closer.userId === person.userId) {
+    safeAgain(work, reachable(emergency, toldCircle), { name: nameInText(closer) }, correction);
+    helpNotNeeded(work, reachable(emergency, volunteers), {}, correction);
+  } else {
+    helpNotNeeded(work, reachable(emergency, toldCircle), {}, correction);
+    resolvedBySchool(work, await recipientsById(work.db, [person.userId]), {}, { alertId });
+  }
 }

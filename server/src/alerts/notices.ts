@@ -162,3 +162,12 @@ export const helpNotNeeded = defineNotice({
   hi: { title: 'अलर्ट बंद हुआ', body: 'अब आपकी मदद की ज़रूरत नहीं है।' },
   bn: { title: 'অ্যালার্ট বন্ধ হয়েছে', body: 'আপনার সাহায্যের আর দরকার নেই।' },
 });
+
+export const resolvedBySchool = defineNotice({
+  kind: 'alert_resolved',
+  tone: 'info',
+  sms: 'never',
+  en: { title: 'The school closed your alert', body: 'If you still need help, send another.' },
+  hi: { title: 'स्कूल ने आपका अलर्ट बंद किया', body: 'अब भी मदद चाहिए तो दोबारा भेजें।' },
+  bn: { title: 'স্কুল আপনার অ্যালার্ট বন্ধ করেছে', body: 'এখনও সাহায্য লাগলে আবার পাঠান।' },
+});

@@ -1,4 +1,4 @@
-import { alertProblems, isCurrentFix, isSos, type AlertKind } from '@school-safety/core/alerts';
+import { alertProblems, isCurrentFix, isSos } from '@school-safety/core/alerts';
 import { fixOf, type Fix, type Ping } from '@school-safety/core/geo';
 import { addPing } from '../locations/pings';
 import type { Context } from '../platform/context';
@@ -34,11 +34,11 @@ export function pingAlert(ctx: Context, caller: Caller, alertId: string, ping: P
 
 /**
  * Adds a fix to a locked, open alert. One that was raised without a current fix passes the first
- * on, since a contact without the app has only its texts, and calls those who are really near.
+ * on, since a contact without the app has only its texts, and calls volunteers if none were.
  */
 export async function followAlert(
   work: Work,
-  alert: Emergency & { kind: AlertKind; located: boolean },
+  alert: Emergency & { located: boolean },
   fix: Fix,
 ): Promise<void> {
   const { db, now } = work;
@@ -49,6 +49,13 @@ export async function followAlert(
   await db.updateTable('alerts').set({ located: true }).where('id', '=', alert.id).execute();
   const circle = await circleOf(db, alert.person.userId, alert.schoolId, isSos(alert.kind));
   located(work, reachable(alert, circle), particularsOf(alert, fix, now), about(alert));
-  const volunteers = isSos(alert.kind) ? await callVolunteers(work, alert, fix, circle) : [];
+  const called = await db
+    .selectFrom('alertRecipients')
+    .select('userId')
+    .where('alertId', '=', alert.id)
+    .where('role', '=', 'volunteer')
+    .execute();
+  const volunteers =
+    isSos(alert.kind) && called.length === 0 ? await callVolunteers(work, alert, fix, circle) : [];
   await recordTold(work, alert.id, [...circle, ...volunteers]);
 }

@@ -7,6 +7,7 @@ import {
 } from '@school-safety/core/alerts';
 import { DAY } from '@school-safety/core/common';
 import type { Fix } from '@school-safety/core/geo';
+import { isWorthSearching } from '@school-safety/core/volunteers';
 import { addPing } from '../locations/pings';
 import { countUses, type RateLimit } from '../platform/rate-limit';
 import { takeTurns } from '../platform/sql';
@@ -96,12 +97,14 @@ async function createAlert(work: Work, person: Raiser, { fix, ...cry }: Cry): Pr
     await addPing(db, 'alertId', id, fix);
   }
 
-  const emergency = { id, person, schoolId, textsWithheld };
+  const emergency = { id, kind: cry.kind, person, schoolId, textsWithheld };
   const circle = await circleOf(db, userId, schoolId, isSos(cry.kind));
   const particulars = particularsOf(emergency, fix, now);
   raised[cry.kind](work, reachable(emergency, circle), particulars, about(emergency));
   const volunteers =
-    located && isSos(cry.kind) ? await callVolunteers(work, emergency, fix, circle) : [];
+    fix && isWorthSearching(fix, now) && isSos(cry.kind)
+      ? await callVolunteers(work, emergency, fix, circle)
+      : [];
   await recordTold(work, id, [...circle, ...volunteers]);
   return id;
 }

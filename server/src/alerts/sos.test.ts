@@ -159,6 +159,7 @@ test('a panic goes to admins and security alone, who acknowledge and resolve it'
     location: place,
   });
   expect(await guard.call(api.resolve, { params })).toMatchObject({ state: 'resolved' });
+  expect(await kindsOf(teacher)).toEqual(['alert_resolved']);
   await expect(contact.call(api.raise, { body })).rejects.toMatchObject({ code: 'no_school' });
 });
 

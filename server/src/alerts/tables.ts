@@ -14,7 +14,7 @@ export interface AlertTables {
     /** The member of staff whose action raised a school's alert. */
     raisedBy: string | null;
     note: string | null;
-    /** Whether a current fix has arrived, and so whether volunteers have been looked for. */
+    /** Whether a current fix has been passed on. */
     located: Generated<boolean>;
     textsWithheld: Generated<boolean>;
     createdAt: Date;

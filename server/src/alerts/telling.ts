@@ -1,4 +1,4 @@
-import type { RecipientRole } from '@school-safety/core/alerts';
+import type { AlertKind, RecipientRole } from '@school-safety/core/alerts';
 import type { Language } from '@school-safety/core/common';
 import type { Fix } from '@school-safety/core/geo';
 import { sql } from 'kysely';
@@ -19,6 +19,7 @@ export interface PersonInDanger {
 /** What telling anyone about a personal alert needs to know of it. */
 export interface Emergency {
   id: string;
+  kind: AlertKind;
   person: PersonInDanger;
   schoolId: string | null;
   textsWithheld: boolean;

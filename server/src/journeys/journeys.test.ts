@@ -5,7 +5,7 @@ import { encodeRoute, mapLinkOf } from '@school-safety/core/geo';
 import { journeysApi as api } from '@school-safety/core/journeys';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createWorld } from '../testing/world';
-import { addContact, newPlace, northOf } from '../testing/safety';
+import { addContact, addVolunteer, newPlace, northOf } from '../testing/safety';
 
 let world;
 beforeAll(async () => {
@@ -63,8 +63,10 @@ test('field case 19: a phone that stops pinging is asked, then escalated by the 
   });
   await world.advance(MINUTE);
   expect((await world.texts(owner.phone)).at(-1).text).toMatch(/Are you OK/);
+  const volunteer = await addVolunteer(world, await world.createSchool(), start);
   await world.advance(MINUTE);
   expect(await read()).toMatchObject({ state: 'escalated' });
+  expect(await volunteer.notices()).toMatchObject([{ data: { kind: 'help_wanted' } }]);
 });
 
 test('after downtime a silent journey is asked first, while one long overdue escalates', async () => {

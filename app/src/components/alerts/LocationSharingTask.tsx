@@ -3,13 +3,10 @@ import type { Fix } from '@school-safety/core/geo';
 import { journeysApi, type Journey } from '@school-safety/core/journeys';
 import { VOLUNTEER_PING_INTERVAL, volunteersApi } from '@school-safety/core/volunteers';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
-import { usePermission } from '../../hooks';
+import { useStayAwake } from '../../hooks/useStayAwake';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { isUnsent } from '../../redux/outgoing-alerts-slice';
 import { api, callApi, toFailure } from '../../services/api';
-import { keepRunningInBackground } from '../../services/location/background-service';
-import { followLocation } from '../../services/location/follow-location';
 import { sendPings } from '../../services/location/send-pings';
 import { useOpenAlerts } from '../../services/safety/alerts-api';
 import { useJourneysQuery } from '../../services/safety/journeys-api';
@@ -34,25 +31,6 @@ function Pings({ interval = PING_INTERVAL, send }: PingsProps) {
   return null;
 }
 
-/** Holds the watch and the service, which a locked phone would not let start again. */
-function StayAwake() {
-  const { state: permission } = usePermission('location');
-  useEffect(() => {
-    const start = () => keepRunningInBackground(true);
-    void start();
-    const listener = AppState.addEventListener('change', state => state === 'active' && start());
-    return () => listener.remove();
-  }, [permission]);
-  useEffect(() => {
-    const stopFollowing = followLocation();
-    return () => {
-      stopFollowing();
-      void keepRunningInBackground(false);
-    };
-  }, []);
-  return null;
-}
-
 /** Sends the location for the user's own alerts, journey and volunteer duty. */
 export function LocationSharingTask() {
   const dispatch = useAppDispatch();
@@ -72,6 +50,7 @@ export function LocationSharingTask() {
   if (staysAwake !== (isSharing || (staysAwake && isUnsure))) {
     setStaysAwake(!staysAwake);
   }
+  useStayAwake(staysAwake);
 
   async function pingJourney({ id: journeyId, state }: Journey, body: Fix) {
     const answer = await callApi(journeysApi.ping, { params: { journeyId }, body });
@@ -82,7 +61,6 @@ export function LocationSharingTask() {
 
   return (
     <>
-      {staysAwake && <StayAwake />}
       {ownAlerts.map(({ id: alertId }) => (
         <Pings
           key={alertId}

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../redux/hooks';
 import { alertDropped, type OutgoingAlert } from '../../redux/outgoing-alerts-slice';
-import { Banner, Button, EmergencyCallButton, Page, Spinner } from '..';
+import { Banner, Button, ConfirmSheet, EmergencyCallButton, Page, Spinner } from '..';
 import { TextContacts } from './TextContacts';
 
 export function UnsentAlertPage({ outgoing: { kind, delayed } }: { outgoing: OutgoingAlert }) {
   const { t } = useTranslation('safety');
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const [stopping, setStopping] = useState(false);
   function stopTrying() {
     navigation.goBack();
     dispatch(alertDropped(kind));
@@ -19,7 +21,9 @@ export function UnsentAlertPage({ outgoing: { kind, delayed } }: { outgoing: Out
       footer={
         <>
           <EmergencyCallButton />
-          {delayed && <Button variant="quiet" label={t('unsent.stop')} onPress={stopTrying} />}
+          {delayed && (
+            <Button variant="quiet" label={t('unsent.stop')} onPress={() => setStopping(true)} />
+          )}
         </>
       }
     >
@@ -32,6 +36,14 @@ export function UnsentAlertPage({ outgoing: { kind, delayed } }: { outgoing: Out
         </>
       )}
       {kind === 'sos' && <TextContacts />}
+      <ConfirmSheet
+        visible={stopping}
+        title={t('alert.safe.title')}
+        message={t('unsent.stopMessage')}
+        confirmLabel={t('unsent.stop')}
+        onConfirm={stopTrying}
+        onClose={() => setStopping(false)}
+      />
     </Page>
   );
 }

@@ -33,7 +33,7 @@ export function MessagesScreen({ route, navigation }: ScreenProps<'Messages'>) {
             icon={MessageCircle}
             title={t('messages.none')}
             message={t('messages.noneHint')}
-            action={{ label: t('messages.write'), onPress: write }}
+            action={{ label: t('messages.first'), onPress: write }}
           />
         }
       />

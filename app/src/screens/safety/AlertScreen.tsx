@@ -1,10 +1,12 @@
 import { PING_INTERVAL, isPersonalAlert } from '@school-safety/core/alerts';
 import { useTranslation } from 'react-i18next';
-import { EmergencyCallButton, Page, QueryView } from '../../components';
+import { StyleSheet } from 'react-native';
+import { EmergencyCallButton, Page, QueryView, Row } from '../../components';
 import { AlertActions } from '../../components/alerts/AlertActions';
 import { AlertDetails } from '../../components/alerts/AlertDetails';
 import { usePolling } from '../../hooks';
 import { useAlertQuery } from '../../services/safety/alerts-api';
+import { spacing } from '../../themes';
 import type { ScreenProps } from '../../types/navigation';
 
 export function AlertScreen({ route: { params } }: ScreenProps<'Alert'>) {
@@ -16,10 +18,18 @@ export function AlertScreen({ route: { params } }: ScreenProps<'Alert'>) {
   return (
     <Page
       title={t('alert.title')}
-      actions={isEmergency && <EmergencyCallButton compact />}
+      actions={
+        isEmergency && (
+          <Row style={styles.call}>
+            <EmergencyCallButton compact />
+          </Row>
+        )
+      }
       footer={isOpen && <AlertActions alert={alert} />}
     >
       <QueryView query={query}>{loaded => <AlertDetails alert={loaded} />}</QueryView>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ call: { marginRight: spacing.md, marginTop: spacing.xs } });

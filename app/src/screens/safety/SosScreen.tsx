@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button, EmergencyCallButton, Page } from '../../components';
 import { Countdown } from '../../components/alerts/Countdown';
 import { UnsentAlertPage } from '../../components/alerts/UnsentAlertPage';
 import { useMe } from '../../hooks';
-import { useLiveFix } from '../../hooks/useLiveFix';
 import { useOutgoingAlert } from '../../hooks/useOutgoingAlert';
+import { useStayAwake } from '../../hooks/useStayAwake';
 import { showToast } from '../../services/feedback/toasts';
 import { useContactsQuery } from '../../services/safety/contacts-api';
+import { sizes } from '../../themes';
 import type { ScreenProps } from '../../types/navigation';
 
 export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
@@ -15,7 +17,7 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
   const { outgoing, raise } = useOutgoingAlert('sos');
   const hasNoContacts = useContactsQuery().data?.contacts.length === 0;
   // The countdown is the time that the phone has to find itself.
-  useLiveFix();
+  useStayAwake();
 
   function cancel() {
     navigation.goBack();
@@ -26,20 +28,17 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
     return <UnsentAlertPage outgoing={outgoing} />;
   }
   return (
-    <Page
-      title={t('common:sos')}
-      onBack={cancel}
-      footer={
-        <>
-          <Button label={t('sos.cancel')} onPress={cancel} />
-          <EmergencyCallButton />
-        </>
-      }
-    >
+    <Page title={t('common:sos')} onBack={cancel}>
       <Countdown
         onZero={raise}
         message={t(hasNoContacts && !staff && !studentId ? 'sos.nobodyToTell' : 'sos.willTell')}
       />
+      <Button label={t('sos.cancel')} onPress={cancel} />
+      <EmergencyCallButton />
+      {/* A second tap on the tab bar's SOS lands here, and must not cancel it. */}
+      <View style={styles.underSosButton} />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ underSosButton: { height: sizes.control } });

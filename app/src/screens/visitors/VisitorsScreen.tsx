@@ -48,7 +48,7 @@ export function VisitorsScreen() {
           <ListRow
             leading={<Avatar name={item.name} photoUrl={item.photoUrl} />}
             title={item.name}
-            subtitle={`${item.hostName} · ${format.dayAndTime(item.inAt)}`}
+            subtitle={`${item.hostName}\n${format.dayAndTime(item.inAt)}`}
             trailing={
               <Badge
                 label={item.passCode}

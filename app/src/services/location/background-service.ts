@@ -5,7 +5,7 @@ import { checkPermission } from '../permissions/permissions';
 
 const ID = 'sharing-location';
 
-let wanted = false;
+let holders = 0;
 let running = false;
 let endTask: (() => void) | undefined;
 let steps = Promise.resolve();
@@ -45,14 +45,30 @@ async function stop() {
   await notifee.stopForegroundService();
 }
 
-/**
- * Keeps the app running with the screen locked. Call it again when the app comes to the front, as
- * it cannot start from behind. iOS needs none of this: the location watch keeps the app running.
- */
-export function keepRunningInBackground(keep: boolean): Promise<void> {
-  wanted = keep && Platform.OS === 'android';
+function settle() {
   steps = steps
-    .then(() => (wanted === running ? undefined : wanted ? start() : stop()))
+    .then(async () => {
+      if (holders > 0 && !running) {
+        await start();
+      } else if (holders === 0 && running) {
+        await stop();
+      }
+    })
     .catch(() => void (running = false));
-  return steps;
+}
+
+/** Until the result is called. iOS needs none of this: the location watch keeps the app running. */
+export function holdBackgroundService(): () => void {
+  if (Platform.OS !== 'android') {
+    return () => {};
+  }
+  holders += 1;
+  settle();
+  // Coming to the front, also from the permission dialog, is the next chance to start.
+  const listener = AppState.addEventListener('change', settle);
+  return () => {
+    holders -= 1;
+    listener.remove();
+    settle();
+  };
 }

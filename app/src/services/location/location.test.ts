@@ -3,7 +3,7 @@ import { AppState, Platform } from 'react-native';
 import notifee from 'react-native-notify-kit';
 import { checkPermission } from '../permissions/permissions';
 import { clockOffset } from '../time/server-clock';
-import { keepRunningInBackground } from './background-service';
+import { holdBackgroundService } from './background-service';
 import { followLocation, lastFix } from './follow-location';
 import { sendPings } from './send-pings';
 
@@ -78,15 +78,18 @@ test('field case 19: pings go every 10 s, and an old fix is never sent as new', 
 });
 
 test('Android runs one location service, whose task ends with it', async () => {
-  await Promise.all([keepRunningInBackground(true), keepRunningInBackground(true)]);
+  const [releaseFirst, releaseSecond] = [holdBackgroundService(), holdBackgroundService()];
+  await pass(0);
   expect(notifee.displayNotification.mock.calls).toMatchObject([
     [{ android: { asForegroundService: true, foregroundServiceTypes: [8] } }],
   ]);
   const ended = jest.fn();
   serviceTask().then(ended);
+  releaseFirst();
   await pass(60);
   expect(ended).not.toHaveBeenCalled();
-  await keepRunningInBackground(false);
+  releaseSecond();
+  await pass(0);
   expect(ended).toHaveBeenCalled();
   expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
 });
@@ -97,6 +100,19 @@ test.each([
   ['on iOS', () => jest.replaceProperty(Platform, 'OS', 'ios')],
 ])('the service is not started %s', async (_, arrange) => {
   arrange();
-  await keepRunningInBackground(true);
+  const release = holdBackgroundService();
+  await pass(0);
   expect(notifee.displayNotification).not.toHaveBeenCalled();
+  release();
+});
+
+test('a service that could not start does so when the app comes to the front', async () => {
+  AppState.currentState = 'background';
+  const release = holdBackgroundService();
+  await pass(0);
+  AppState.currentState = 'active';
+  AppState.addEventListener.mock.lastCall[1]('active');
+  await pass(0);
+  expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
+  release();
 });
