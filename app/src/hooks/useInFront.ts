@@ -9,6 +9,6 @@ function subscribe(onChange: () => void) {
 
 /** Whether this screen is the one being looked at. */
 export function useInFront(): boolean {
-  const isOpen = useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
+  const isOpen = useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
   return useIsFocused() && isOpen;
 }

@@ -1,16 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Camera, CameraOff } from 'lucide-react-native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AppState,
-  ScrollView,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { usePermission } from '../../hooks';
+import { useInFront } from '../../hooks/useInFront';
 import type { CameraProblem, Facing, FeedProps } from '../../services/camera/camera-types';
 import { useTheme } from '../../themes';
 import { EmptyState } from '../feedback/EmptyState';
@@ -29,22 +22,13 @@ interface CameraFrameProps extends CameraProps, ControlsProps {
   renderFeed: (feed: FeedProps) => ReactNode;
 }
 
-function useIsInFront(): boolean {
-  const [appState, setAppState] = useState(AppState.currentState);
-  useEffect(() => {
-    const listener = AppState.addEventListener('change', setAppState);
-    return () => listener.remove();
-  }, []);
-  return useIsFocused() && appState !== 'background';
-}
-
 /** What every camera shares: permission, failures, the controls, and resting when out of sight. */
 export function CameraFrame(props: CameraFrameProps) {
   const { style, initialFacing = 'back', children, renderFeed, ...controls } = props;
   const { t } = useTranslation(['camera', 'common']);
   const { colors } = useTheme();
   const permission = usePermission('camera');
-  const active = useIsInFront();
+  const active = useInFront();
   const [facing, setFacing] = useState(initialFacing);
   const [problem, setProblem] = useState<CameraProblem | null>(null);
   // Whatever held the camera may have let go by the time the user is back.

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { EmergencyCallButton, Page, QueryView, Row } from '../../components';
 import { AlertActions } from '../../components/alerts/AlertActions';
 import { AlertDetails } from '../../components/alerts/AlertDetails';
-import { usePolling } from '../../hooks';
+import { useLargeText, usePolling } from '../../hooks';
 import { useAlertQuery } from '../../services/safety/alerts-api';
 import { spacing } from '../../themes';
 import type { ScreenProps } from '../../types/navigation';
@@ -15,11 +15,13 @@ export function AlertScreen({ route: { params } }: ScreenProps<'Alert'>) {
   const alert = query.currentData;
   const isOpen = alert?.resolvedAt === null;
   const isEmergency = !alert || (isOpen && isPersonalAlert(alert.kind));
+  const isLarge = useLargeText();
   return (
     <Page
       title={t('alert.title')}
       actions={
-        isEmergency && (
+        isEmergency &&
+        !isLarge && (
           <Row style={styles.call}>
             <EmergencyCallButton compact />
           </Row>
@@ -27,6 +29,7 @@ export function AlertScreen({ route: { params } }: ScreenProps<'Alert'>) {
       }
       footer={isOpen && <AlertActions alert={alert} />}
     >
+      {isEmergency && isLarge && <EmergencyCallButton />}
       <QueryView query={query}>{loaded => <AlertDetails alert={loaded} />}</QueryView>
     </Page>
   );

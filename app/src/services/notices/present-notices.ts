@@ -1,5 +1,7 @@
 import type { Notice } from '@school-safety/core/notices';
 import { AppState } from 'react-native';
+import { navigationRef } from '../../navigation/navigation-ref';
+import type { Routes } from '../../types/navigation';
 import { showToast } from '../feedback/toasts';
 import { checkPermission } from '../permissions/permissions';
 import { showNotification } from './device-notifications';
@@ -12,12 +14,17 @@ const inFront = () => AppState.currentState === 'active';
 const mayNotify = async () => (await checkPermission('notifications')) === 'granted';
 const isUrgent = ({ data }: Notice) => data.tone === 'danger';
 
+function isBeingRead({ data: { threadId } }: Notice): boolean {
+  const route = threadId && inFront() ? navigationRef.current?.getCurrentRoute() : undefined;
+  return route?.name === 'Thread' && (route.params as Routes['Thread']).threadId === threadId;
+}
+
 export const canShowNotices = async (): Promise<boolean> => inFront() || mayNotify();
 
 export async function showNotices(notices: Notice[]): Promise<void> {
   // The urgent ones go last, which puts them on top.
   const announced = [
-    ...notices.filter(notice => !isUrgent(notice)).slice(-MOST_ANNOUNCED),
+    ...notices.filter(notice => !isUrgent(notice) && !isBeingRead(notice)).slice(-MOST_ANNOUNCED),
     ...notices.filter(isUrgent),
   ];
   for (const { title, body, data } of announced) {
