@@ -70,6 +70,7 @@ export async function verifyCode(ctx: Context, { phone, code }: { phone: string;
       await resetLimit(work, limit, phone);
     }
     const userId = await welcome(work, phone, pending.language);
+    ctx.log.info({ userId }, 'signed in');
     return { ...(await startSession(work, userId)), user: await readMe(work, userId) };
   });
 }

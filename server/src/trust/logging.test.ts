@@ -35,7 +35,7 @@ test('the fullest log holds security events, and no token, code, vector, place, 
   });
   await world.close();
 
-  expect(log).toMatch(/wrong sign-in code.*role refused.*request failed/s);
+  expect(log).toMatch(/signed in.*wrong sign-in code.*"forbidden".*request failed/s);
   const secrets = [
     ...Object.values(parent.tokens),
     ...[signInCode, code.digits].map(digits => `"${digits}`),

@@ -29,14 +29,13 @@ export function mountRoute(
       throw commonProblems.unauthenticated();
     }
     const caller = await authenticate(ctx, token);
+    request.caller = caller;
     if (isForStaffOnly && !(caller.staff && access.includes(caller.staff.role))) {
-      ctx.log.warn({ userId: caller.userId, route: `${method} ${path}` }, 'role refused');
       throw commonProblems.forbidden();
     }
     if (limit) {
       await enforceLimit(readerOf(ctx), { name: `${method} ${path}`, ...limit }, caller.userId);
     }
-    request.caller = caller;
   }
 
   http.route({

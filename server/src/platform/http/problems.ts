@@ -30,11 +30,20 @@ function toProblem(error: FastifyError): Problem {
 
 export function sendProblem(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const problem = toProblem(error);
-  if (problem.status >= 500) {
-    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  const { status, code } = problem;
+  // The route's pattern, not the address, which can hold a search for a name.
+  const event = {
+    route: `${request.method} ${request.routeOptions.url}`,
+    userId: request.caller?.userId,
+    code,
+  };
+  if (status >= 500) {
+    request.log.error({ ...event, err: error }, 'request failed');
+  } else {
+    request.log[status === 403 || status === 429 ? 'warn' : 'info'](event, 'request refused');
   }
   return reply
-    .status(problem.status)
+    .status(status)
     .type('application/problem+json')
     .send(JSON.stringify(problem.toDocument()));
 }
