@@ -6,6 +6,8 @@ import { encodeRoute } from '@school-safety/core/geo';
 import { facesApi, gateApi } from '@school-safety/core/matching';
 import { madeUpFace } from '@school-safety/core/matching/testing';
 import { noticesApi } from '@school-safety/core/notices';
+import { simulate } from '@school-safety/tools/simulation/simulate';
+import { SET_UP_AT } from '@school-safety/tools/simulation/stage';
 import { expect, test } from 'vitest';
 import { openMorning } from '../testing/attendance';
 import { enrolTestFace, sampleOf } from '../testing/faces';
@@ -88,4 +90,16 @@ test('a face withdrawn on one process stops matching on both at once', async () 
   const unknown = { matched: false, shortlist: [] };
   expect(await scanOnBoth()).toMatchObject([unknown, unknown]);
   expect(logsOf(cluster)).toBe('');
+});
+
+test('the simulated school day breaks no rule', { timeout: 10 * 60_000 }, async () => {
+  const world = await startCluster();
+  await world.setTime(SET_UP_AT);
+  const urls = world.servers.map(server => server.url);
+  const stage = { world, urls, setTime: at => world.setTime(at) };
+
+  const { breaches, tally } = await simulate(stage, { seed: 1, students: 300 });
+  expect(breaches).toEqual([]);
+  expect(tally['replies lost']).toBeGreaterThan(0);
+  expect(logsOf(world)).toBe('');
 });
