@@ -7,9 +7,18 @@ import { ensure } from './lib/needs.js';
 import { root, setUp } from './lib/run.js';
 
 const { npm_command: command, npm_config_local_prefix: project = '.' } = process.env;
+const isGlobal = process.env.npm_config_global === 'true';
+const isGitClone = '_PACOTE_NO_PREPARE_' in process.env;
+
+// npm would link its temporary clone, delete it, and report success.
+if (isGlobal && isGitClone && process.env.npm_config_install_links !== 'true') {
+  console.error('To install globally from git, add --install-links to the npm command.');
+  process.exit(1);
+}
+
 const isCheckoutInstall =
   !['pack', 'publish'].includes(command) &&
-  process.env.npm_config_global !== 'true' &&
+  !isGlobal &&
   realpathSync(project) === realpathSync(root);
 
 if (isCheckoutInstall) {
