@@ -38,7 +38,7 @@ test('acceptance 5: with no scan by start + 60 min the student is absent and the
 
   await sync(scanAt('07:55'));
   await expect(toast(phone, 'Correction: Entered')).toBeVisible();
-  await expect(childCard(phone)).toContainText(/In school.*In 7:55 am/);
+  await expect(childCard(phone)).toContainText(/In school.*In at 7:55 am/);
 });
 
 test('a parent reads the days and sends a leave note; the student sees their own', async ({
@@ -62,7 +62,7 @@ test('a parent reads the days and sends a leave note; the student sees their own
     /Entered · 7:52 am.*Gate 1 · Face match 94%/,
     'Absent',
     holiday.name,
-    /In 8:22 am · Out 2:06 pm.*Late/,
+    /In at 8:22 am.*Out at 2:06 pm.*Late/,
   ]);
   await expectAccessible(phone);
   await screenshot(phone, 'child');

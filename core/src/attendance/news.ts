@@ -1,5 +1,5 @@
 import type { Direction } from './calendar';
-import { countsAsPresent, withinRepeatWindow, type DayEvent, type StudentDay } from './day';
+import { withinRepeatWindow, type DayEvent, type StudentDay } from './day';
 
 /** What guardians must hear when a day changes. */
 export type News<E extends DayEvent = DayEvent> =
@@ -61,15 +61,18 @@ export function newsBetween<E extends DayEvent>(
   after: StudentDay<E>,
 ): News<E>[] {
   const news = passageNews(before, after);
-  const { mark } = after;
-  if (news.length > 0 || !mark) {
+  const { mark, whereabouts } = after;
+  const last = news[news.length - 1];
+  if (!mark || last?.event.type === 'exit') {
     return news;
   }
-  if (before.whereabouts === 'not_arrived' && after.whereabouts === 'inside') {
-    return [{ kind: 'marked_present', event: mark }];
+  // A mark can overrule the very entry that is being told, and then it must have the last word.
+  const toldInside = last ? last.kind !== 'withdrawn' : before.whereabouts === 'inside';
+  if (toldInside && whereabouts === 'not_arrived') {
+    return [...news, { kind: 'marked_away', event: mark }];
   }
-  if (before.whereabouts === 'inside' && !countsAsPresent(after.status)) {
-    return [{ kind: 'marked_away', event: mark }];
+  if (!toldInside && whereabouts === 'inside') {
+    return [...news, { kind: 'marked_present', event: mark }];
   }
-  return [];
+  return news;
 }

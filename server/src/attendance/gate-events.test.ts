@@ -2,8 +2,11 @@ import { DAY, MINUTE, after } from '@school-safety/core/common';
 import { studentsApi } from '@school-safety/core/students';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { authenticate } from '../accounts/sessions';
+import { transact } from '../platform/work';
 import { openMorning } from '../testing/attendance';
 import { createWorld } from '../testing/world';
+import { recordGateEvents } from './gate-events';
 
 let world;
 beforeAll(async () => (world = await createWorld()));
@@ -163,6 +166,28 @@ it("refuses more events for one child's day than any gate could make", async () 
   expect(results.filter(result => result.outcome === 'rejected')).toMatchObject([
     { reason: 'too_many' },
   ]);
+});
+
+it('runs the same few statements for one scan and for a batch', async () => {
+  const { school, guard, scanAt } = await openMorning(world);
+  const families = [await school.addFamily(), await school.addFamily(), await school.addFamily()];
+  const caller = await authenticate(world.app.ctx, guard.tokens.accessToken);
+  async function statementsFor(events) {
+    let count = 0;
+    const db = world.db.withPlugin({
+      transformQuery: ({ node }) => node,
+      async transformResult({ result }) {
+        count++;
+        return result;
+      },
+    });
+    await transact({ ...world.app.ctx, db }, work => recordGateEvents(work, caller, events));
+    return count;
+  }
+  expect(await statementsFor([scanAt('07:20')])).toBe(5);
+  expect(await statementsFor(families.map(({ studentId }) => scanAt('07:20', { studentId })))).toBe(
+    5,
+  );
 });
 
 it('keeps stored scans from being changed or deleted', async () => {

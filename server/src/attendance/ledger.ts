@@ -78,7 +78,7 @@ export class Page {
     const wasTold = this.row?.absenceTold ?? false;
     const correctsAbsence = wasTold && countsAsPresent(status);
     const absenceTold =
-      (wasTold && !correctsAbsence) || news.some(({ kind }) => kind === 'marked_away');
+      !countsAsPresent(status) && (wasTold || news.some(({ kind }) => kind === 'marked_away'));
     const { student, plan } = this;
     const row: DayRow = {
       schoolId: this.schoolId,

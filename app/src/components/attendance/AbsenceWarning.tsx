@@ -46,7 +46,6 @@ export function AbsenceWarning({ always }: AbsenceWarningProps) {
           .join(' ')}
       </Text>
       <Button
-        compact
         variant={tone ? 'primary' : 'secondary'}
         label={t(held ? 'watch.release' : 'watch.hold')}
         busy={isLoading}

@@ -1,8 +1,9 @@
 import type { AttendanceDay, ChildToday } from '@school-safety/core/attendance';
+import { ChevronRight } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Row, Stack, Text } from '..';
 import { useToday } from '../../hooks';
-import type { Tone } from '../../themes';
+import { useTheme, type Tone } from '../../themes';
 import { InOutTimes } from './InOutTimes';
 import { StatusBadge } from './StatusBadge';
 
@@ -27,6 +28,7 @@ interface ChildCardProps {
 /** Where a child is now. */
 export function ChildCard({ child, onPress }: ChildCardProps) {
   const { t } = useTranslation('attendance');
+  const { colors } = useTheme();
   const { name, photoUrl, className, schoolName, timeZone } = child;
   // An answer kept from an earlier day must not say that the child is in school.
   const day = child.today?.day === useToday(timeZone) ? child.today : null;
@@ -42,6 +44,7 @@ export function ChildCard({ child, onPress }: ChildCardProps) {
             {className} · {schoolName}
           </Text>
         </Stack>
+        {onPress && <ChevronRight size={18} color={colors.muted} />}
       </Row>
       {day && where && (
         <Stack gap="none">

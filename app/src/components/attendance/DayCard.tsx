@@ -13,7 +13,7 @@ import { Timeline } from './Timeline';
 interface DayCardProps {
   day: AttendanceDay;
   today: string;
-  /** Leads with the student in place of the date, for a list of several. */
+  /** Leads with the student in place of the date, for a list of one day. */
   student?: Pick<StudentDayRow, 'name' | 'className' | 'photoUrl'>;
   timeZone?: string;
   open: boolean;
@@ -28,7 +28,6 @@ export function DayCard({ day, today, student, timeZone, open, onToggle, childre
   const format = useTimeFormat(timeZone);
   const { colors } = useTheme();
   const line = { backgroundColor: colors.line };
-  const isToday = day.day === today;
   const Chevron = open ? ChevronUp : ChevronDown;
   return (
     <Card tone={STATUS_TONES[day.status]} style={styles.card} testID="day-card">
@@ -42,7 +41,7 @@ export function DayCard({ day, today, student, timeZone, open, onToggle, childre
                 {format.dayOfMonth(day.day)}
               </Text>
               <Text variant="caption" muted centered>
-                {isToday ? t('today') : format.weekday(day.day)}
+                {day.day === today ? t('today') : format.weekday(day.day)}
               </Text>
             </Stack>
             <View style={[styles.divider, line]} />
@@ -54,9 +53,7 @@ export function DayCard({ day, today, student, timeZone, open, onToggle, childre
           <Row wrap>
             <StatusBadge status={day.status} />
             <Text variant="caption" muted>
-              {student
-                ? `${student.className} · ${isToday ? t('today') : format.day(day.day)}`
-                : day.note}
+              {student ? student.className : day.note}
             </Text>
           </Row>
         </Stack>

@@ -1,5 +1,6 @@
 import type { AttendanceDay } from '@school-safety/core/attendance';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Text } from '..';
 import { useTimeFormat } from '../../hooks';
 
@@ -12,13 +13,13 @@ export function InOutTimes({ day: { entryAt, exitAt, handedOver }, timeZone }: I
   const { t } = useTranslation('attendance');
   const format = useTimeFormat(timeZone);
   return entryAt || exitAt ? (
-    <Text variant="caption">
-      {[
-        entryAt && t('times.in', { time: format.time(entryAt) }),
-        exitAt && t(handedOver ? 'times.pickedUp' : 'times.out', { time: format.time(exitAt) }),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
-    </Text>
+    <View>
+      {!!entryAt && <Text variant="caption">{t('times.in', { time: format.time(entryAt) })}</Text>}
+      {!!exitAt && (
+        <Text variant="caption">
+          {t(handedOver ? 'times.pickedUp' : 'times.out', { time: format.time(exitAt) })}
+        </Text>
+      )}
+    </View>
   ) : null;
 }

@@ -1,9 +1,11 @@
 import { countsAsPresent, type AttendanceDay } from '@school-safety/core/attendance';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from '..';
+import { Button, Text } from '..';
 import { useToday } from '../../hooks';
 import { DayCard } from './DayCard';
+
+const FIRST_DAYS = 6;
 
 interface MonthOfDaysProps {
   days: AttendanceDay[];
@@ -11,9 +13,10 @@ interface MonthOfDaysProps {
 }
 
 export function MonthOfDays({ days, timeZone }: MonthOfDaysProps) {
-  const { t } = useTranslation('attendance');
+  const { t } = useTranslation(['attendance', 'common']);
   const today = useToday(timeZone);
   const [open, setOpen] = useState<string | null>(today);
+  const [whole, setWhole] = useState(false);
   const counted = days.filter(({ status }) => status !== 'off' && status !== 'expected');
   const present = counted.filter(({ status }) => countsAsPresent(status)).length;
   // An ordinary weekend says nothing; a named holiday does.
@@ -25,7 +28,7 @@ export function MonthOfDays({ days, timeZone }: MonthOfDaysProps) {
           ? t('child.summary', { present, total: counted.length })
           : t('child.noDays')}
       </Text>
-      {shown.map(day => (
+      {shown.slice(0, whole ? undefined : FIRST_DAYS).map(day => (
         <DayCard
           key={day.day}
           day={day}
@@ -35,6 +38,9 @@ export function MonthOfDays({ days, timeZone }: MonthOfDaysProps) {
           onToggle={() => setOpen(open === day.day ? null : day.day)}
         />
       ))}
+      {!whole && shown.length > FIRST_DAYS && (
+        <Button variant="quiet" label={t('common:showMore')} onPress={() => setWhole(true)} />
+      )}
     </>
   );
 }

@@ -20,7 +20,8 @@ const keyOf = ({ studentId, day }: StudentDayRow) => `${studentId} ${day}`;
 export function AttendanceLogScreen({ navigation, route }: ScreenProps<'AttendanceLog'>) {
   const { t } = useTranslation('attendance');
   const today = useToday();
-  const { day, classId, studentId, show } = route.params ?? {};
+  const { classId, studentId, show, day: pickedDay } = route.params ?? {};
+  const day = pickedDay ?? (studentId ? undefined : today);
   const [open, setOpen] = useState<string>();
   const [marking, setMarking] = useState<StudentDayRow>();
   const [finding, setFinding] = useState(false);
@@ -28,14 +29,14 @@ export function AttendanceLogScreen({ navigation, route }: ScreenProps<'Attendan
   const student = useStudentQuery(studentId ? { params: { studentId } } : skipToken).currentData;
 
   // One student's log also shows the leave that is still to come.
-  const toDay = day ?? (studentId && addDays(today, MAX_LEAVE_DAYS));
+  const toDay = day ?? addDays(today, MAX_LEAVE_DAYS);
   // A refresh fetches every loaded page and shifts the rows, so it waits for the top of the list.
   const polling = usePolling(atTop ? undefined : 0);
   const log = useAttendanceLogInfiniteQuery(
     { query: { fromDay: day, toDay, classId, studentId, show } },
     polling,
   );
-  const filtered = Boolean(day ?? classId ?? studentId ?? show);
+  const filtered = Boolean(pickedDay ?? classId ?? studentId ?? show);
   const clear = { label: t('log.clear'), onPress: () => navigation.setParams(NO_FILTERS) };
 
   return (
@@ -50,7 +51,10 @@ export function AttendanceLogScreen({ navigation, route }: ScreenProps<'Attendan
         </>
       }
     >
-      <LogFilters chosen={route.params ?? {}} onChange={change => navigation.setParams(change)} />
+      <LogFilters
+        chosen={{ ...route.params, day }}
+        onChange={change => navigation.setParams(change)}
+      />
       <PagedList
         spaced
         query={log}
@@ -66,7 +70,6 @@ export function AttendanceLogScreen({ navigation, route }: ScreenProps<'Attendan
             onToggle={() => setOpen(open === keyOf(item) ? undefined : keyOf(item))}
           >
             <Button
-              compact
               variant="secondary"
               icon={Pencil}
               label={t('exception.mark')}

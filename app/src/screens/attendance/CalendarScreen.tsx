@@ -58,7 +58,6 @@ export function CalendarScreen() {
                 </Text>
                 {isAdmin && plan.open && (
                   <Button
-                    compact
                     variant="secondary"
                     label={t('calendar.closeToday')}
                     onPress={() => setAdding('closure')}
