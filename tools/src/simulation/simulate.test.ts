@@ -12,7 +12,13 @@ async function stageForTest() {
 it('plays a small day with outages and retries, and no rule breaks', async () => {
   const { breaches, tally } = await simulate(await stageForTest(), { seed: 1, students: 120 });
   expect(breaches).toEqual([]);
-  for (const hardship of ['replies lost', 'scans: mistaken', 'notices: entered_after_absence']) {
+  for (const hardship of [
+    'replies lost',
+    'scans: mistaken',
+    'notices: entered_after_absence',
+    'pickup: a rightful code',
+    'notices: pickup_refused',
+  ]) {
     expect(tally[hardship], hardship).toBeGreaterThan(0);
   }
 });

@@ -1,7 +1,9 @@
 import { MINUTE } from '@school-safety/core/common';
 import { Account, CUT_OFF } from './account';
+import { planAfternoon } from './afternoon';
 import { Agenda } from './agenda';
 import { checkNotices, readInboxes } from './check-notices';
+import { checkPickups } from './check-pickups';
 import { checkEvents, checkLog } from './check-records';
 import { planComingsAndGoings } from './comings-and-goings';
 import { GatePhone } from './gate-phone';
@@ -36,7 +38,7 @@ export async function simulate(stage: Stage, options: SimulationOptions): Promis
   const scene = await setScene(stage, options);
   const { agenda, account } = scene;
   planNetwork(scene);
-  planComingsAndGoings(scene);
+  const families = planAfternoon(scene, planComingsAndGoings(scene));
 
   async function advance(minute: number) {
     await stage.setTime(new Date(minute));
@@ -49,6 +51,8 @@ export async function simulate(stage: Stage, options: SimulationOptions): Promis
 
   await checkEvents(scene);
   await checkLog(scene);
-  checkNotices(scene, await readInboxes(scene));
+  const inboxes = await readInboxes(scene);
+  checkNotices(scene, inboxes);
+  await checkPickups(scene, families, inboxes);
   return account;
 }
