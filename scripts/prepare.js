@@ -1,7 +1,7 @@
 // npm's `prepare` step. It runs before packing, when installing from a git URL, and also after
 // every install in a checkout, which needs no package. Not `postinstall`, which would also run for
 // whoever installs the package.
-import { existsSync, readFileSync, realpathSync, rmSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 import { join } from 'node:path';
 import { ensure } from './lib/needs.js';
 import { root, setUp } from './lib/run.js';
@@ -28,33 +28,6 @@ if (isCheckoutInstall) {
   }
 } else {
   ensure('preview');
-  await bundleCommand();
-}
-
-async function bundleCommand() {
-  const { build } = await import('esbuild');
-  const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
-  const outdir = join(root, 'dist/server/cli');
-  rmSync(outdir, { recursive: true, force: true });
-  await build({
-    absWorkingDir: root,
-    entryPoints: {
-      main: 'server/src/cli/main.ts',
-      'pglite-worker': 'server/src/platform/database/embedded/pglite-worker.js',
-    },
-    outdir,
-    bundle: true,
-    splitting: true,
-    format: 'esm',
-    platform: 'node',
-    target: 'node20',
-    // These load native or WebAssembly files from their own folders, so npm installs them.
-    external: Object.keys(dependencies),
-    // The CommonJS libraries in the bundle call `require` for Node's own modules.
-    banner: {
-      js: `import { createRequire as __createRequire } from 'node:module';
-const require = __createRequire(import.meta.url);`,
-    },
-    logLevel: 'warning',
-  });
+  const { bundleServer } = await import('./lib/bundle.js');
+  await bundleServer('server/src/cli/main.ts', 'dist/server/cli');
 }

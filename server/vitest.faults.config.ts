@@ -7,6 +7,7 @@ export default defineConfig({
     ...postgres.test,
     include: ['server/src/faults/*.test.ts'],
     exclude: [],
+    globalSetup: ['server/src/testing/postgres-setup.ts', 'server/src/faults/bundle-child.js'],
     reporters: 'verbose',
     testTimeout: 300_000,
   },

@@ -6,7 +6,7 @@ import { httpTransport } from '../testing/http-transport';
 import { Person } from '../testing/person';
 import type { Order, Report } from './child';
 
-const CHILD = fileURLToPath(new URL('./child.ts', import.meta.url));
+const CHILD = fileURLToPath(new URL('../../../dist/faults/main.js', import.meta.url));
 
 /** A server that a test can kill and start again. */
 export class ServerProcess {
@@ -33,7 +33,7 @@ export class ServerProcess {
 
   start(now: Date): Promise<void> {
     this.child = fork(CHILD, [String(now.getTime())], {
-      execArgv: ['--import', 'tsx'],
+      execArgv: [],
       env: { TZ: process.env.TZ, PORT: '0', ...this.env },
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });

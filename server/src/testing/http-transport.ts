@@ -1,6 +1,6 @@
 import type { Transport } from './person';
 
-/** Calls a server over real HTTP. Its address is asked for each time, since a restart changes it. */
+/** Calls a server over real HTTP. Its address is asked for each time, since it may change. */
 export const httpTransport =
   (address: () => string): Transport =>
   async ({ method, url, body }, accessToken) => {

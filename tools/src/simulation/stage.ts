@@ -1,6 +1,7 @@
 import { readerOf } from '@school-safety/server/platform/context';
 import { startSession } from '@school-safety/server/accounts/sessions';
-import { Person, type Transport } from '@school-safety/server/testing/person';
+import { httpTransport } from '@school-safety/server/testing/http-transport';
+import { Person } from '@school-safety/server/testing/person';
 import { createWorld, type World } from '@school-safety/server/testing/world';
 import { timeOf } from './agenda';
 
@@ -24,17 +25,7 @@ export async function openStage(): Promise<Stage> {
 /** Gives people phones that speak HTTP to the stage's servers. */
 export function phonesOn({ world, urls }: Stage) {
   let sent = 0;
-  const transport: Transport = async ({ method, url, body }, accessToken) => {
-    const reply = await fetch(`${urls[sent++ % urls.length]}${url}`, {
-      method,
-      headers: {
-        ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-      },
-      body: JSON.stringify(body),
-    });
-    return { status: reply.status, body: await reply.json() };
-  };
+  const transport = httpTransport(() => `${urls[sent++ % urls.length]}`);
   // Thousands of sign-in codes would take longer than the day.
   return async (userId: string): Promise<Person> =>
     new Person(transport, userId, '', await startSession(readerOf(world.app.ctx), userId));
