@@ -140,10 +140,12 @@ export function classInHeading(heading: string): string | null {
   return null;
 }
 
+type Named = { name: string };
+
 const GRADE_ORDER = GRADE_SPELLINGS.map(([grade]) => grade);
 
 /** Orders classes from the youngest up, with the school's own names last. */
-export function compareClassNames(first: string, second: string): number {
+export function inClassOrder({ name: first }: Named, { name: second }: Named): number {
   const rank = (name: string) => {
     const grade = parseClass(name)?.[0];
     return grade ? GRADE_ORDER.indexOf(grade) : GRADE_ORDER.length;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { classInHeading, compareClassNames, readClassName } from './class-names';
+import { classInHeading, inClassOrder, readClassName } from './class-names';
 import { meaningOf } from './headers';
 import { readPhones } from './phones';
 
@@ -64,7 +64,8 @@ describe('a class', () => {
 
   it('sorts from the youngest up', () => {
     const names = ['Nursery', 'LKG-A', '2-A', '2-B', '10-A', 'Tulips'];
-    expect([...names].reverse().sort(compareClassNames)).toEqual(names);
+    const classes = names.map(name => ({ name }));
+    expect([...classes].reverse().sort(inClassOrder)).toEqual(classes);
   });
 });
 

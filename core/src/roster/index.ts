@@ -1,6 +1,6 @@
 export * from './api';
 export { nameKey } from './cells';
-export { compareClassNames, readClassName } from './class-names';
+export { inClassOrder, readClassName } from './class-names';
 export * from './matching';
 export * from './plan';
 export * from './problems';

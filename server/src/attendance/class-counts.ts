@@ -1,10 +1,11 @@
 import { planOf, type ClassToday } from '@school-safety/core/attendance';
 import { dayOf } from '@school-safety/core/common';
+import { inClassOrder } from '@school-safety/core/roster';
 import { sql, type RawBuilder } from 'kysely';
 import type { Reader } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { StaffCaller } from '../platform/http/route';
-import { byName, classesTaughtBy } from '../schools/queries';
+import { classesTaughtBy } from '../schools/queries';
 import { onRoll } from '../students/queries';
 import { loadCalendar } from './calendar-queries';
 import { logFilters } from './log-filters';
@@ -48,5 +49,7 @@ export async function classesToday(
       query.where('classes.id', 'in', classesTaughtBy(db, userId)),
     )
     .execute();
-  return classes.sort(byName).map(row => ({ ...row, plan: planOf(calendar, today, row.classId) }));
+  return classes
+    .sort(inClassOrder)
+    .map(row => ({ ...row, plan: planOf(calendar, today, row.classId) }));
 }

@@ -1,6 +1,6 @@
 import { dayOf } from '@school-safety/core/common';
 import type { InsideNow } from '@school-safety/core/office';
-import { compareClassNames } from '@school-safety/core/roster';
+import { inClassOrder } from '@school-safety/core/roster';
 import { sql } from 'kysely';
 import { logFilters } from '../attendance';
 import type { Reader } from '../platform/context';
@@ -49,7 +49,7 @@ export async function readInside({ db, now }: Reader, caller: StaffCaller): Prom
     day,
     asOf: now.toISOString(),
     classes: classes
-      .sort((a, b) => compareClassNames(a.name, b.name))
+      .sort(inClassOrder)
       .map(({ id, ...rest }) => ({ ...rest, classId: id, inside: lists.get(id) ?? [] })),
     visitors: role === 'teacher' ? null : visitors,
   };

@@ -8,10 +8,10 @@ import {
   type BoardChild,
   type pickupApi,
 } from '@school-safety/core/pickup';
+import { inClassOrder } from '@school-safety/core/roster';
 import { sql } from 'kysely';
 import type { Reader } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
-import { byName } from '../schools/queries';
 import { BATCH_KEY, IS_OUT, STATE, schoolDay, summaryOf, type SchoolDay } from './children';
 import { pendingRequests } from './early';
 
@@ -69,7 +69,7 @@ async function batchesOf({ db, now }: Reader, today: SchoolDay, groups: Tally) {
         due: now >= instantOf(day, batch.releaseTime, timeZone),
         releasedAt:
           releases.find(row => row.batchKey === batch.id)?.releasedAt.toISOString() ?? null,
-        classes: [...classes].map(([id, name]) => ({ id, name })).sort(byName),
+        classes: [...classes].map(([id, name]) => ({ id, name })).sort(inClassOrder),
         counts: counts as BoardBatch['counts'],
       };
     });

@@ -1,6 +1,6 @@
 import { dayOf, type BodyOf } from '@school-safety/core/common';
 import {
-  compareClassNames,
+  inClassOrder,
   rosterProblems,
   type ClassNumbers,
   type rosterApi,
@@ -38,7 +38,7 @@ export async function unconfirmedClasses(reader: Reader, staff: Employment) {
     .select(['classes.id as classId', 'classes.name', sql<number>`count(*)`.as('students')])
     .groupBy('classes.id')
     .execute();
-  return classes.sort((a, b) => compareClassNames(a.name, b.name));
+  return classes.sort(inClassOrder);
 }
 
 async function waitingIn(reader: Reader, staff: Employment, classId: string) {

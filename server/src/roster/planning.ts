@@ -1,7 +1,7 @@
 import { dayOf } from '@school-safety/core/common';
 import {
   altersRecords,
-  compareClassNames,
+  inClassOrder,
   matchStudents,
   nameKey,
   planStudent,
@@ -138,6 +138,8 @@ function outcomeOf(students: StudentPlan[], classIds: Map<string, string>): Rost
     changed: changed.length,
     unchanged: students.length - added.length - changed.length,
     newNumbers: new Set(students.flatMap(newPhonesOf)).size,
-    newClasses: [...used].filter(name => !classIds.has(name)).sort(compareClassNames),
+    newClasses: [...used]
+      .filter(name => !classIds.has(name))
+      .sort((a, b) => inClassOrder({ name: a }, { name: b })),
   };
 }

@@ -1,4 +1,5 @@
 import { dayOf, type StaffRole } from '@school-safety/core/common';
+import { inClassOrder } from '@school-safety/core/roster';
 import type { School } from '@school-safety/core/schools';
 import { sql } from 'kysely';
 import { RECIPIENT_COLUMNS } from '../accounts/queries';
@@ -8,7 +9,7 @@ import type { Recipient } from '../platform/push/define-notice';
 import { anyOf, notFound } from '../platform/sql';
 import { hasNotLeft } from '../students/queries';
 
-/** Orders 2-A before 10-A. */
+/** Orders Gate 2 before Gate 10. */
 export const byName = (a: { name: string }, b: { name: string }): number =>
   naturalOrder.compare(a.name, b.name);
 const naturalOrder = new Intl.Collator('en', { numeric: true });
@@ -48,7 +49,7 @@ export async function readSchool({ db, now }: Reader, schoolId: string): Promise
     .orderBy('releaseTime')
     .orderBy('name')
     .execute();
-  classes.sort(byName);
+  classes.sort(inClassOrder);
   return {
     ...school,
     gates: gates.map(({ id, name, lastContactAt }) => ({
