@@ -1,11 +1,9 @@
-import type { Roll, StudentDayRow } from '@school-safety/core/attendance';
+import { dayKeyOf, type Roll, type StudentDayRow } from '@school-safety/core/attendance';
 import { useState } from 'react';
 
 /** A roll call cannot change what the gate saw. */
 export const isOpenToRollCall = ({ entryAt, exitAt, status }: StudentDayRow): boolean =>
   !entryAt && !exitAt && status !== 'on_duty' && status !== 'off';
-
-const keyOf = ({ studentId, day }: StudentDayRow) => `${studentId} ${day}`;
 
 function recordedAnswer({ status }: StudentDayRow): boolean | undefined {
   return status === 'absent' ? false : status === 'present' || status === 'late' ? true : undefined;
@@ -15,11 +13,11 @@ function recordedAnswer({ status }: StudentDayRow): boolean | undefined {
 export function useRollDraft(roll: Roll | undefined) {
   const [draft, setDraft] = useState<Record<string, boolean | undefined>>({});
   const rows = roll?.students.filter(isOpenToRollCall) ?? [];
-  const answerOf = (row: StudentDayRow) => draft[keyOf(row)] ?? recordedAnswer(row);
+  const answerOf = (row: StudentDayRow) => draft[dayKeyOf(row)] ?? recordedAnswer(row);
   const set = (some: StudentDayRow[], present: boolean | undefined) =>
     setDraft(known => ({
       ...known,
-      ...Object.fromEntries(some.map(row => [keyOf(row), present])),
+      ...Object.fromEntries(some.map(row => [dayKeyOf(row), present])),
     }));
   const unanswered = rows.filter(row => row.status === 'expected' && answerOf(row) === undefined);
   return {
@@ -29,10 +27,15 @@ export function useRollDraft(roll: Roll | undefined) {
     unanswered: unanswered.length,
     markRestPresent: () => set(unanswered, true),
     marks: rows.flatMap(row => {
-      const present = draft[keyOf(row)];
+      const present = draft[dayKeyOf(row)];
       return present === undefined ? [] : { studentId: row.studentId, present };
     }),
-    clear: () => set(roll?.students ?? [], undefined),
+    /** Drops this roll's answers as they stand now, and keeps any given while they were saved. */
+    clear: () =>
+      setDraft(known => {
+        const saved = (roll?.students ?? []).map(dayKeyOf).filter(key => known[key] === draft[key]);
+        return Object.fromEntries(Object.entries(known).filter(([key]) => !saved.includes(key)));
+      }),
     unsaved: Object.values(draft).some(present => present !== undefined),
   };
 }

@@ -210,3 +210,7 @@ export function questionFor(day: StudentDay, direction: Direction, at: Date): Qu
     day.whereabouts
   ];
 }
+
+/** Names one student's day, as a key of a map or a list. */
+export const dayKeyOf = ({ studentId, day }: { studentId: string; day: string }): string =>
+  `${studentId} ${day}`;

@@ -75,7 +75,9 @@ export const absenceNotices: Sweep = {
       .where('id', 'in', due)
       .execute();
     for (const { id, timeZone } of schools) {
-      await transact(ctx, work => sendAbsenceNotices(work, id, timeZone));
+      await transact(ctx, work => sendAbsenceNotices(work, id, timeZone)).catch((err: unknown) =>
+        ctx.log.error({ err, schoolId: id }, 'absence notices could not be sent'),
+      );
     }
   },
 };

@@ -1,4 +1,5 @@
 import {
+  dayKeyOf,
   deriveDay,
   type AttendanceDay,
   type DayPlan,
@@ -7,7 +8,7 @@ import {
 import { sql } from 'kysely';
 import { photoUrlOf } from '../photos/service';
 import type { Db } from '../platform/database';
-import { keyOf, type PageKey } from './ledger';
+import type { PageKey } from './ledger';
 import type { DayRow, StoredEvent } from './tables';
 
 export type DayState = Pick<DayRow, 'status' | 'whereabouts' | 'entryAt' | 'exitAt' | 'handedOver'>;
@@ -50,8 +51,8 @@ export async function dayViewer(db: Db, keys: PageKey[]) {
     )
     .orderBy('position')
     .execute();
-  const eventsOn = new Map(keys.map(key => [keyOf(key), [] as NamedEvent[]]));
-  events.forEach(event => eventsOn.get(keyOf(event))?.push(event));
+  const eventsOn = new Map(keys.map(key => [dayKeyOf(key), [] as NamedEvent[]]));
+  events.forEach(event => eventsOn.get(dayKeyOf(event))?.push(event));
 
   return (key: PageKey, state: DayState | undefined, plan?: DayPlan): AttendanceDay => ({
     day: key.day,
@@ -61,7 +62,7 @@ export async function dayViewer(db: Db, keys: PageKey[]) {
     exitAt: state?.exitAt?.toISOString() ?? null,
     handedOver: state?.handedOver ?? false,
     note: plan?.note ?? null,
-    events: timelineOf(eventsOn.get(keyOf(key)) ?? []),
+    events: timelineOf(eventsOn.get(dayKeyOf(key)) ?? []),
   });
 }
 

@@ -1,5 +1,6 @@
 import {
   countsAsPresent,
+  dayKeyOf,
   deriveDay,
   newsBetween,
   planOf,
@@ -27,8 +28,6 @@ export interface PageKey {
 
 export type NewEvent = Pick<StoredEvent, 'clientId' | 'type' | 'source' | 'at' | 'recordedBy'> &
   Partial<Pick<StoredEvent, 'confirmed' | 'undoes' | 'gateId' | 'confidence' | 'reason'>>;
-
-export const keyOf = ({ studentId, day }: PageKey) => `${studentId} ${day}`;
 
 /** One student's day, open for more events. */
 export class Page {
@@ -110,7 +109,7 @@ export interface Ledger {
 export async function openLedger(work: Work, schoolId: string, keys: PageKey[]): Promise<Ledger> {
   const { db, now } = work;
   const pages = new Map<string, Page>();
-  const page = (key: PageKey) => pages.get(keyOf(key));
+  const page = (key: PageKey) => pages.get(dayKeyOf(key));
   if (keys.length === 0) {
     return { page, pages: [], gateNames: new Map(), save: async () => undefined };
   }
@@ -121,14 +120,14 @@ export async function openLedger(work: Work, schoolId: string, keys: PageKey[]):
   const { calendar, gates, ...known } = await readRecords(db, schoolId, [...students.keys()], days);
   const { timeZone } = calendar;
 
-  const rows = new Map(known.rows.map(row => [keyOf(row), row]));
+  const rows = new Map(known.rows.map(row => [dayKeyOf(row), row]));
   for (const key of keys) {
     const student = students.get(key.studentId);
     if (student && !page(key)) {
-      const row = rows.get(keyOf(key));
+      const row = rows.get(dayKeyOf(key));
       const plan = planOf(calendar, key.day, row?.classId ?? student.classId);
       const terms = termsOf(plan, timeZone, student);
-      pages.set(keyOf(key), new Page(now, schoolId, student, plan, terms, row));
+      pages.set(dayKeyOf(key), new Page(now, schoolId, student, plan, terms, row));
     }
   }
   known.events.forEach(event => page(event)?.stored.push(event));

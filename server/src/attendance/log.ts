@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Reader } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { readCursor, toPage } from '../platform/paging';
+import { anyOf } from '../platform/sql';
 import { classesTaughtBy } from '../schools/queries';
 import { studentFor } from '../students/access';
 import { dayViewer, pupilOf } from './day-views';
@@ -41,7 +42,9 @@ export async function readLog(
     await studentFor(reader, caller, studentId, ['admin', 'teacher']);
     query = query.where('studentId', '=', studentId);
   } else if (role === 'teacher' && !classId) {
-    query = query.where('attendanceDays.classId', 'in', classesTaughtBy(db, caller.userId));
+    // Given as values, so that the planner can tell a class with no history from a busy one.
+    const taught = (await classesTaughtBy(db, caller.userId).execute()).map(row => row.classId);
+    query = query.where('attendanceDays.classId', '=', anyOf(taught));
   }
   const before = readCursor(cursor, cursorKey);
   if (before) {

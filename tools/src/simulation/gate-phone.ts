@@ -61,9 +61,6 @@ export class GatePhone {
   async scan({ story, at, direction, kind }: Sighting): Promise<void> {
     const source = this.online && this.random.chance(0.95) ? 'face' : 'manual';
     const scan: GateScan = { ...this.stamp(story, at), type: direction, source };
-    if (kind === 'passing' || kind === 'again') {
-      story.passed(direction, Date.parse(scan.at));
-    }
     this.account.count(`scans: ${kind}`);
     const result = await this.sendOrQueue(scan, { canAsk: true });
     if (result?.outcome === 'ask') {
@@ -71,6 +68,9 @@ export class GatePhone {
       if (kind === 'passing') {
         await this.sendOrQueue({ ...scan, confirmed: true });
       }
+    }
+    if (kind === 'passing' || (kind === 'again' && result?.outcome !== 'ask')) {
+      story.passed(direction, Date.parse(scan.at));
     }
     if (kind === 'mistaken') {
       await this.sendOrQueue({

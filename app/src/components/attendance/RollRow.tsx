@@ -3,6 +3,7 @@ import { Check, X } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Row, Stack, Text, Touchable } from '..';
+import { useLargeText } from '../../hooks';
 import { radius, sizes, spacing, useTheme } from '../../themes';
 import { InOutTimes } from './InOutTimes';
 import { STATUS_TONES } from './StatusBadge';
@@ -23,10 +24,11 @@ const ANSWERS = [
 export function RollRow({ row, present, onAnswer, onOpen }: RollRowProps) {
   const { t } = useTranslation('attendance');
   const { colors, tones } = useTheme();
+  const largeText = useLargeText();
   return (
     <Row testID="roll-row">
       <Touchable accessibilityHint={t('exception.mark')} onPress={onOpen} style={styles.student}>
-        <Avatar name={row.name} photoUrl={row.photoUrl} />
+        {!largeText && <Avatar name={row.name} photoUrl={row.photoUrl} />}
         <Stack grow gap="none">
           <Text variant="strong">{row.name}</Text>
           <Text variant="caption" tone={STATUS_TONES[row.status]}>

@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { MAX_LEAVE_DAYS, type StudentDayRow } from '@school-safety/core/attendance';
+import { MAX_LEAVE_DAYS, dayKeyOf, type StudentDayRow } from '@school-safety/core/attendance';
 import { addDays } from '@school-safety/core/common';
 import { ClipboardCheck, FunnelX, Pencil, Search } from 'lucide-react-native';
 import { useState } from 'react';
@@ -15,7 +15,6 @@ import { useStudentQuery } from '../../services/people/people-api';
 import type { ScreenProps } from '../../types/navigation';
 
 const NO_FILTERS = { day: undefined, classId: undefined, studentId: undefined, show: undefined };
-const keyOf = ({ studentId, day }: StudentDayRow) => `${studentId} ${day}`;
 
 export function AttendanceLogScreen({ navigation, route }: ScreenProps<'AttendanceLog'>) {
   const { t } = useTranslation('attendance');
@@ -59,15 +58,15 @@ export function AttendanceLogScreen({ navigation, route }: ScreenProps<'Attendan
         spaced
         query={log}
         extraData={open}
-        keyExtractor={keyOf}
+        keyExtractor={dayKeyOf}
         onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y <= 0)}
         renderItem={({ item }) => (
           <DayCard
             day={item}
             today={today}
             student={studentId ? undefined : item}
-            open={open === keyOf(item)}
-            onToggle={() => setOpen(open === keyOf(item) ? undefined : keyOf(item))}
+            open={open === dayKeyOf(item)}
+            onToggle={() => setOpen(open === dayKeyOf(item) ? undefined : dayKeyOf(item))}
           >
             <Button
               variant="secondary"
