@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { SECOND, after } from '@school-safety/core/common';
+import { gateApi } from '@school-safety/core/matching';
 import type { World } from '@school-safety/server/testing/world';
 import {
   button,
@@ -112,10 +113,19 @@ test('acceptance 11: three students taken offline sync with their original times
   openApp,
 }) => {
   const { guard, aarav, bina, chitra } = await setUp(world);
-  // The phone's own clock is years off.
-  const prepare = (phone: Page) => phone.clock.setFixedTime('2020-03-01T12:00:00Z');
+  async function prepare(phone: Page) {
+    // The phone's own clock is years off.
+    await phone.clock.setFixedTime('2020-03-01T12:00:00Z');
+    // A poll already held would still be answered offline, with the time of a clock that stands.
+    await phone.route('**/inbox?*', () => {});
+  }
   const { page, camera } = await openScanner(openApp, guard, { prepare });
   const start = world.now;
+  const { students } = await guard.call(gateApi.roster, { query: {} });
+  await page.waitForFunction(
+    urls => urls.every(url => Object.keys(localStorage).some(key => key.endsWith(url))),
+    students.flatMap(student => student.photoUrl ?? []),
+  );
   await page.context().setOffline(true);
   await expect(shown(page, 'Faces cannot be matched offline')).toBeVisible();
   await screenshot(page, 'offline');
@@ -145,9 +155,10 @@ test('acceptance 11: three students taken offline sync with their original times
   // The server takes the batch, but its answer is lost and the app is restarted.
   await world.setTime('08:30');
   let sent = 0;
+  let losesAnswers = true;
   await page.route('**/attendance/events', async route => {
-    await route.fetch();
-    await route.abort();
+    const response = await route.fetch();
+    await (losesAnswers ? route.abort() : route.fulfill({ response }));
     sent++;
   });
   await page.context().setOffline(false);
@@ -156,7 +167,7 @@ test('acceptance 11: three students taken offline sync with their original times
   await expect(button(page, /^Waiting to be sent: 3/)).toBeVisible();
   await screenshot(page, 'guard-home');
   await button(page, /^Waiting to be sent: 3/).click();
-  await page.unrouteAll({ behavior: 'wait' });
+  losesAnswers = false;
   // A change of network ends the wait between tries.
   await page.context().setOffline(true);
   await page.context().setOffline(false);

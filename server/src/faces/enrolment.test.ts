@@ -1,4 +1,4 @@
-import { DAY } from '@school-safety/core/common';
+import { DAY, after } from '@school-safety/core/common';
 import { facesApi } from '@school-safety/core/matching';
 import { faceAlike, madeUpFace } from '@school-safety/core/matching/testing';
 import { studentsApi } from '@school-safety/core/students';
@@ -228,8 +228,11 @@ describe('with time', () => {
     expect((await health()).stale).toEqual([]);
     expect((await health('newer-model')).stale).toMatchObject([{ student: { id: studentId } }]);
 
-    world.jumpTo(new Date(world.now.getTime() + 365 * DAY));
-    school.admin = await world.signIn({ phone: school.admin.phone });
+    await world.db
+      .updateTable('studentFaces')
+      .set({ createdAt: after(world.now, -365 * DAY) })
+      .where('studentId', '=', studentId)
+      .execute();
     expect((await health()).stale).toHaveLength(1);
     await enrolTestFace(school, studentId, sampleOf(face));
     expect((await health()).stale).toEqual([]);
