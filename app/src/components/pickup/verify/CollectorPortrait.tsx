@@ -13,6 +13,9 @@ interface CollectorPortraitProps {
   children?: ReactNode;
 }
 
+// At title size, "Grandmother" would break in two beside the photo.
+const hasLongWord = (text: string) => /[^\s-]{10}/.test(text);
+
 /** Large enough to compare with the person at arm's length. */
 export function CollectorPortrait({ collector, children }: CollectorPortraitProps) {
   const { t } = useTranslation(['pickup', 'common']);
@@ -44,7 +47,7 @@ export function CollectorPortrait({ collector, children }: CollectorPortraitProp
         </View>
       )}
       <Stack gap="xs" style={styles.words}>
-        <Text variant="title" style={styles.relation}>
+        <Text variant={hasLongWord(relation) ? 'heading' : 'title'} style={styles.relation}>
           {relation}
         </Text>
         <Text variant="heading">{name}</Text>
