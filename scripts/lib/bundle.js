@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import { root } from './run.js';
 
-/** Bundles an entry into `folder` as main.js, beside the embedded database's worker. */
+/** Bundles an entry into `folder` as main.js, beside the code of its worker threads. */
 export async function bundleServer(entry, folder) {
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
   const outdir = join(root, folder);
@@ -13,6 +13,7 @@ export async function bundleServer(entry, folder) {
     entryPoints: {
       main: entry,
       'pglite-worker': 'server/src/platform/database/embedded/pglite-worker.js',
+      'roster-worker': 'server/src/roster/reading-thread.ts',
     },
     outdir,
     bundle: true,

@@ -1,44 +1,22 @@
 import type { Tokens } from '@school-safety/core/accounts';
 import { DAY, HOUR, MINUTE, after, commonProblems } from '@school-safety/core/common';
-import { SignJWT, jwtVerify } from 'jose';
+import { batched } from '../platform/batched';
 import { readerOf, type Context, type Reader } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import type { Caller } from '../platform/http/route';
+import { anyOf } from '../platform/sql';
 import { transact } from '../platform/work';
+import { readToken, signToken, type Claims } from './tokens';
 
 const ACCESS_LIFE = 15 * MINUTE;
 // Long, since someone who keeps the app only for an SOS must not meet a sign-in on that day.
 const IDLE_LIFE = 365 * DAY;
 const LONGEST_LIFE = 3 * IDLE_LIFE;
 
-/** Each refresh moves a session on by one generation, and both tokens name theirs. */
-interface Claims {
-  sid: string;
-  gen: number;
-}
-type Use = 'access' | 'refresh';
-
-async function issueTokens({ keys, now }: Reader, claims: Claims): Promise<Tokens> {
-  const sign = (use: Use, life: number) =>
-    new SignJWT({ ...claims })
-      .setProtectedHeader({ alg: 'HS256' })
-      .setAudience(use)
-      .setExpirationTime(after(now, life))
-      .sign(keys.tokenSecret);
-  return {
-    accessToken: await sign('access', ACCESS_LIFE),
-    refreshToken: await sign('refresh', IDLE_LIFE),
-  };
-}
-
-async function readToken({ keys, now }: Reader, token: string, use: Use): Promise<Claims> {
-  try {
-    const options = { algorithms: ['HS256'], audience: use, currentDate: now };
-    return (await jwtVerify<Claims>(token, keys.tokenSecret, options)).payload;
-  } catch {
-    throw commonProblems.unauthenticated();
-  }
-}
+const issueTokens = (reader: Reader, claims: Claims): Tokens => ({
+  accessToken: signToken(reader, claims, 'access', ACCESS_LIFE),
+  refreshToken: signToken(reader, claims, 'refresh', IDLE_LIFE),
+});
 
 export async function startSession(reader: Reader, userId: string): Promise<Tokens> {
   const { db, now } = reader;
@@ -55,7 +33,7 @@ export async function startSession(reader: Reader, userId: string): Promise<Toke
  * before the newest while the newest pair is unused: that is a reply lost on a bad network.
  */
 export async function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
-  const { sid, gen } = await readToken(readerOf(ctx), refreshToken, 'refresh');
+  const { sid, gen } = readToken(readerOf(ctx), refreshToken, 'refresh');
   const isRenewed = await transact(ctx, async ({ db, now }) => {
     const session = await db
       .updateTable('sessions')
@@ -83,17 +61,23 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
   return issueTokens(readerOf(ctx), { sid, gen: gen + 1 });
 }
 
-export async function authenticate(ctx: Context, accessToken: string): Promise<Caller> {
-  const { sid, gen } = await readToken(readerOf(ctx), accessToken, 'access');
-  const row = await ctx.db
+const readSession = batched(async ({ db }, ids: string[]) => {
+  const rows = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('staff', 'staff.userId', 'users.id')
     .leftJoin('schools', 'schools.id', 'staff.schoolId')
-    .select(['sessions.usedGeneration', 'sessions.userId', 'users.phone', 'users.name'])
-    .select(['users.language', 'staff.schoolId', 'staff.role', 'schools.timeZone'])
-    .where('sessions.id', '=', sid)
-    .executeTakeFirst();
+    .select(['sessions.id', 'sessions.usedGeneration', 'sessions.userId', 'users.phone'])
+    .select(['users.name', 'users.language', 'staff.schoolId', 'staff.role', 'schools.timeZone'])
+    .where('sessions.id', '=', anyOf(ids))
+    .execute();
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return ids.map(id => byId.get(id));
+});
+
+export async function authenticate(ctx: Context, accessToken: string): Promise<Caller> {
+  const { sid, gen } = readToken(readerOf(ctx), accessToken, 'access');
+  const row = await readSession(ctx, sid);
   if (!row) {
     throw commonProblems.unauthenticated();
   }

@@ -14,6 +14,7 @@ import {
 import type { StoredEvent } from './tables';
 
 export interface Change {
+  setting: Setting;
   student: Pupil;
   day: string;
   news: News<StoredEvent>[];
@@ -21,7 +22,7 @@ export interface Change {
   correctsAbsence: boolean;
 }
 
-interface Setting {
+export interface Setting {
   schoolId: string;
   timeZone: string;
   today: string;
@@ -41,8 +42,8 @@ export async function guardiansByStudent(work: Work, studentIds: string[], day: 
   return byStudent;
 }
 
-function tell(work: Work, setting: Setting, change: Change, guardians: Guardian[]): void {
-  const { schoolId, timeZone, today, gateNames } = setting;
+function tell(work: Work, change: Change, guardians: Guardian[]): void {
+  const { schoolId, timeZone, today, gateNames } = change.setting;
   const { student, day } = change;
   const about = { schoolId, studentId: student.id };
   const when = (at: Date) =>
@@ -88,13 +89,13 @@ function tell(work: Work, setting: Setting, change: Change, guardians: Guardian[
 }
 
 /** Tells each child's guardians what changed, with one query for all of them. */
-export async function announce(work: Work, setting: Setting, changes: Change[]): Promise<void> {
+export async function announce(work: Work, changes: Change[]): Promise<void> {
   const newsworthy = changes.filter(change => change.news.length > 0 || change.correctsAbsence);
-  if (newsworthy.length > 0) {
-    const studentIds = newsworthy.map(change => change.student.id);
-    const guardians = await guardiansByStudent(work, studentIds, setting.today);
-    newsworthy.forEach(change =>
-      tell(work, setting, change, guardians.get(change.student.id) ?? []),
-    );
+  // Schools in different time zones may be on different days.
+  for (const today of new Set(newsworthy.map(change => change.setting.today))) {
+    const ofDay = newsworthy.filter(change => change.setting.today === today);
+    const studentIds = ofDay.map(change => change.student.id);
+    const guardians = await guardiansByStudent(work, studentIds, today);
+    ofDay.forEach(change => tell(work, change, guardians.get(change.student.id) ?? []));
   }
 }

@@ -16,11 +16,17 @@ import { audit } from '../audit/record';
 import { reviewExits, reviewUndoneExits } from '../pickup/exits';
 import type { StaffCaller } from '../platform/http/route';
 import type { Work } from '../platform/work';
-import { openLedger, type Ledger, type Page } from './ledger';
+import { openSharedLedger, type Ledger, type Page } from './ledger';
 import type { StoredEvent } from './tables';
 
-interface Timed {
+/** An event, and the member of staff who sent it. */
+export interface Sighting {
+  caller: StaffCaller;
   event: GateEvent;
+}
+
+interface Timed extends Sighting {
+  schoolId: string;
   studentId: string;
   gateId: string;
   at: Date;
@@ -41,19 +47,20 @@ function timingFault({ at }: Timed, now: Date): Rejection | undefined {
 }
 
 /** Adds the event to its page, or gives the result that stands in place of that. */
-function enter(ledger: Ledger, caller: StaffCaller, timed: Timed, now: Date): Page | EventResult {
-  const { event, gateId, at, day } = timed;
+function enter(ledger: Ledger, timed: Timed, now: Date): Page | EventResult {
+  const { caller, event, schoolId, gateId, at, day } = timed;
   const { clientId } = event;
   const reject = (reason: Rejection): EventResult => ({ outcome: 'rejected', clientId, reason });
   const fault = timingFault(timed, now);
   const page = ledger.page(timed);
-  if (fault || !page) {
+  // The ledger may also hold other schools' pages.
+  if (fault || page?.student.schoolId !== schoolId) {
     return reject(fault ?? 'unknown_student');
   }
   if (page.find(clientId)) {
     return page;
   }
-  if (!ledger.gateNames.has(gateId)) {
+  if (!ledger.hasGate(schoolId, gateId)) {
     return reject('unknown_gate');
   }
   if (page.stored.length + page.added.length >= MAX_EVENTS_PER_STUDENT_DAY) {
@@ -98,19 +105,20 @@ function resultOn(page: Page, clientId: string): EventResult {
 const isExit = (result: EventResult): result is Extract<EventResult, { outcome: 'logged' }> =>
   result.outcome === 'logged' && result.direction === 'exit';
 
-async function followUndos(
-  work: Work,
-  { userId, staff: { schoolId } }: StaffCaller,
-  pages: Page[],
-) {
+function bySchool<Item extends { schoolId: string }>(items: Item[]): [string, Item[]][] {
+  const schoolIds = [...new Set(items.map(item => item.schoolId))];
+  return schoolIds.map(id => [id, items.filter(item => item.schoolId === id)]);
+}
+
+async function followUndos(work: Work, pages: Page[]) {
   const isUndo = (event: StoredEvent) => event.type === 'undo';
   const undone = pages.filter(page => page.added.some(isUndo));
   const entries = undone.flatMap(page => page.added.filter(isUndo));
   await audit(
     work,
-    entries.map(({ studentId, day, gateId }) => ({
+    entries.map(({ schoolId, recordedBy, studentId, day, gateId }) => ({
       schoolId,
-      actorId: userId,
+      actorId: recordedBy,
       action: 'attendance.scan_undone',
       studentId,
       details: { day, gateId },
@@ -120,44 +128,48 @@ async function followUndos(
     const { standing } = page.derive();
     return page.stored.filter(event => event.type === 'exit' && !standing.includes(event));
   });
-  if (exits.length > 0) {
-    await reviewUndoneExits(work, schoolId, exits);
+  for (const [schoolId, own] of bySchool(exits)) {
+    await reviewUndoneExits(work, schoolId, own);
   }
 }
 
-/** Records scans and undos with a fixed number of statements, and gives a result for each. */
-export async function recordGateEvents(
-  work: Work,
-  caller: StaffCaller,
-  events: GateEvent[],
-): Promise<EventResult[]> {
+function timedOf({ caller, event }: Sighting): Timed {
   const { schoolId, timeZone } = caller.staff;
-  const batch = events.map((event): Timed => {
-    const at = new Date(event.at);
-    return {
-      event,
-      studentId: event.studentId,
-      gateId: event.gateId,
-      at,
-      day: dayOf(at, timeZone),
-    };
-  });
-  const timely = batch.filter(timed => !timingFault(timed, work.now));
-  const ledger = await openLedger(work, schoolId, timely);
-  const entered = batch.map(timed => ({ timed, to: enter(ledger, caller, timed, work.now) }));
-  await ledger.save(timely.map(timed => timed.gateId).filter(id => ledger.gateNames.has(id)));
+  const { studentId, gateId } = event;
+  const at = new Date(event.at);
+  return { caller, event, schoolId, studentId, gateId, at, day: dayOf(at, timeZone) };
+}
 
-  await followUndos(work, caller, ledger.pages);
+/** Records scans and undos with a fixed number of statements, and gives a result for each. */
+export async function recordSightings(work: Work, sightings: Sighting[]): Promise<EventResult[]> {
+  const batch = sightings.map(timedOf);
+  const timely = batch.filter(timed => !timingFault(timed, work.now));
+  const ledger = await openSharedLedger(work, timely);
+  const entered = batch.map(timed => ({ timed, to: enter(ledger, timed, work.now) }));
+  const fromGates = timely.filter(({ schoolId, gateId }) => ledger.hasGate(schoolId, gateId));
+  await ledger.save([...new Set(fromGates.map(timed => timed.gateId))]);
+
+  await followUndos(work, ledger.pages);
 
   const results = entered.map(({ timed, to }) => ({
-    ...timed,
+    timed,
     result: 'outcome' in to ? to : resultOn(to, timed.event.clientId),
   }));
-  const exits = results.flatMap(({ result, ...timed }) =>
+  const exits = results.flatMap(({ result, timed }) =>
     isExit(result) ? { ...timed, at: new Date(result.at) } : [],
   );
-  const stopped = await reviewExits(work, schoolId, exits);
-  return results.map(({ result, studentId }) =>
-    isExit(result) && stopped.has(studentId) ? { ...result, verdict: 'stop' } : result,
+  const stopped = new Set<string>();
+  for (const [schoolId, own] of bySchool(exits)) {
+    (await reviewExits(work, schoolId, own)).forEach(studentId => stopped.add(studentId));
+  }
+  return results.map(({ result, timed }) =>
+    isExit(result) && stopped.has(timed.studentId) ? { ...result, verdict: 'stop' } : result,
   );
 }
+
+/** The same, for the events of one member of staff. */
+export const recordGateEvents = (work: Work, caller: StaffCaller, events: GateEvent[]) =>
+  recordSightings(
+    work,
+    events.map(event => ({ caller, event })),
+  );

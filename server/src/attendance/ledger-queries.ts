@@ -13,12 +13,12 @@ import type { DayRow, StoredEvent } from './tables';
 const GATE_CONTACT_PRECISION = 30 * SECOND;
 
 /** Makes work on these children take turns. Take it before any other lock. */
-export const lockStudents = (db: Db, schoolId: string, studentIds: string[]) =>
+export const lockStudents = (db: Db, schoolIds: string | string[], studentIds: string[]) =>
   db
     .selectFrom('students')
-    .select(['id', 'name', 'classId', 'admittedOn', 'withdrawnOn', 'liveSince'])
+    .select(['id', 'schoolId', 'name', 'classId', 'admittedOn', 'withdrawnOn', 'liveSince'])
     .where('id', '=', anyOf(studentIds))
-    .where('schoolId', '=', schoolId)
+    .where('schoolId', '=', anyOf([schoolIds].flat()))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
@@ -28,22 +28,27 @@ export type Pupil = Awaited<ReturnType<typeof lockStudents>>[number];
 export type KnownRow = Pick<DayRow, 'studentId' | 'day' | 'classId' | 'absenceTold'>;
 
 interface Records {
-  calendar: Calendar;
-  gates: { id: string; name: string }[];
+  schools: { id: string; calendar: Calendar; gates: [id: string, name: string][] }[];
   rows: KnownRow[];
   events: (Omit<StoredEvent, 'at'> & { at: string })[];
 }
 
 /** `days` is sorted and not empty. */
-export async function readRecords(db: Db, schoolId: string, studentIds: string[], days: string[]) {
+export async function readRecords(
+  db: Db,
+  schoolIds: string[],
+  studentIds: string[],
+  days: string[],
+) {
   const wanted = sql`student_id = any(${studentIds}) and day = any(${days})`;
   const { records } = await db
-    .selectFrom('schools')
-    .select(
+    .selectNoFrom(
       sql<Records>`json_build_object(
-        'calendar', ${calendarColumn(days[0] ?? '', days.at(-1) ?? '')},
-        'gates', array(
-          select json_build_object('id', id, 'name', name) from gates where school_id = schools.id),
+        'schools', array(
+          select json_build_object(
+            'id', id, 'calendar', ${calendarColumn(days[0] ?? '', days.at(-1) ?? '')},
+            'gates', array(select json_build_array(id, name) from gates where school_id = schools.id))
+          from schools where id = any(${schoolIds})),
         'rows', array(
           select json_build_object(
             'studentId', student_id, 'day', day, 'classId', class_id, 'absenceTold', absence_told)
@@ -55,7 +60,6 @@ export async function readRecords(db: Db, schoolId: string, studentIds: string[]
             'gateId', gate_id, 'confidence', confidence, 'recordedBy', recorded_by, 'reason', reason)
           from attendance_events where ${wanted} order by position))`.as('records'),
     )
-    .where('id', '=', schoolId)
     .executeTakeFirstOrThrow();
   return {
     ...records,

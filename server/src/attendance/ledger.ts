@@ -11,7 +11,7 @@ import {
 } from '@school-safety/core/attendance';
 import { dayOf } from '@school-safety/core/common';
 import type { Work } from '../platform/work';
-import { announce, type Change } from './announce';
+import { announce, type Change, type Setting } from './announce';
 import {
   lockStudents,
   readRecords,
@@ -36,7 +36,7 @@ export class Page {
 
   constructor(
     private readonly now: Date,
-    private readonly schoolId: string,
+    private readonly setting: Setting,
     readonly student: Pupil,
     readonly plan: DayPlan,
     readonly terms: DayTerms,
@@ -50,7 +50,11 @@ export class Page {
   /** An event whose clientId is known is a retry, and changes nothing. */
   add(event: NewEvent): void {
     if (!this.find(event.clientId)) {
-      const key = { schoolId: this.schoolId, studentId: this.student.id, day: this.plan.day };
+      const key = {
+        schoolId: this.student.schoolId,
+        studentId: this.student.id,
+        day: this.plan.day,
+      };
       const blank = {
         confirmed: false,
         undoes: null,
@@ -78,9 +82,9 @@ export class Page {
     const correctsAbsence = wasTold && countsAsPresent(status);
     const absenceTold =
       !countsAsPresent(status) && (wasTold || news.some(({ kind }) => kind === 'marked_away'));
-    const { student, plan } = this;
+    const { setting, student, plan } = this;
     const row: DayRow = {
-      schoolId: this.schoolId,
+      schoolId: student.schoolId,
       studentId: student.id,
       day: plan.day,
       classId: this.row?.classId ?? student.classId,
@@ -92,52 +96,64 @@ export class Page {
       noticeDueAt: status === 'absent' && !absenceTold ? this.terms.absentAt : null,
       absenceTold,
     };
-    return { student, day: plan.day, news, correctsAbsence, row };
+    return { setting, student, day: plan.day, news, correctsAbsence, row };
   }
 }
 
 export interface Ledger {
-  /** Nothing for a student of another school. */
+  /** Nothing for a student who was not opened under their own school. */
   page(key: PageKey): Page | undefined;
   pages: Page[];
-  gateNames: Map<string, string>;
+  /** Whether the gate belongs to the school. */
+  hasGate(schoolId: string, gateId: string): boolean;
   /** Stores the new events and the days derived from them, and tells the guardians. */
   save(gatesHeardFrom?: string[]): Promise<void>;
 }
 
+const distinct = (values: string[]) => [...new Set(values)];
+
 /** The one way to write attendance: locks the students, and opens the given days of theirs. */
-export async function openLedger(work: Work, schoolId: string, keys: PageKey[]): Promise<Ledger> {
+export async function openSharedLedger(
+  work: Work,
+  keys: (PageKey & { schoolId: string })[],
+): Promise<Ledger> {
   const { db, now } = work;
   const pages = new Map<string, Page>();
   const page = (key: PageKey) => pages.get(dayKeyOf(key));
   if (keys.length === 0) {
-    return { page, pages: [], gateNames: new Map(), save: async () => undefined };
+    return { page, pages: [], hasGate: () => false, save: async () => undefined };
   }
 
-  const locked = await lockStudents(db, schoolId, [...new Set(keys.map(key => key.studentId))]);
+  const schoolIds = distinct(keys.map(key => key.schoolId));
+  const locked = await lockStudents(db, schoolIds, distinct(keys.map(key => key.studentId)));
   const students = new Map(locked.map(student => [student.id, student]));
-  const days = [...new Set(keys.map(key => key.day))].sort();
-  const { calendar, gates, ...known } = await readRecords(db, schoolId, [...students.keys()], days);
-  const { timeZone } = calendar;
+  const days = distinct(keys.map(key => key.day)).sort();
+  const known = await readRecords(db, schoolIds, [...students.keys()], days);
+  const schools = new Map(
+    known.schools.map(({ id: schoolId, calendar, gates }) => {
+      const { timeZone } = calendar;
+      const today = dayOf(now, timeZone);
+      return [schoolId, { schoolId, calendar, timeZone, today, gateNames: new Map(gates) }];
+    }),
+  );
 
   const rows = new Map(known.rows.map(row => [dayKeyOf(row), row]));
   for (const key of keys) {
-    const student = students.get(key.studentId);
-    if (student && !page(key)) {
+    const [student, school] = [students.get(key.studentId), schools.get(key.schoolId)];
+    if (school && student?.schoolId === key.schoolId && !page(key)) {
       const row = rows.get(dayKeyOf(key));
-      const plan = planOf(calendar, key.day, row?.classId ?? student.classId);
-      const terms = termsOf(plan, timeZone, student);
-      pages.set(dayKeyOf(key), new Page(now, schoolId, student, plan, terms, row));
+      const plan = planOf(school.calendar, key.day, row?.classId ?? student.classId);
+      const terms = termsOf(plan, school.timeZone, student);
+      pages.set(dayKeyOf(key), new Page(now, school, student, plan, terms, row));
     }
   }
   known.events.forEach(event => page(event)?.stored.push(event));
 
   const opened = [...pages.values()];
-  const gateNames = new Map(gates.map(gate => [gate.id, gate.name]));
   return {
     page,
     pages: opened,
-    gateNames,
+    hasGate: (schoolId, gateId) => schools.get(schoolId)?.gateNames.has(gateId) ?? false,
     async save(gatesHeardFrom = []) {
       const changes = opened.flatMap(open => open.close() ?? []);
       const events = opened.flatMap(open => open.added);
@@ -147,10 +163,17 @@ export async function openLedger(work: Work, schoolId: string, keys: PageKey[]):
         changes.map(change => change.row),
         gatesHeardFrom,
       );
-      await announce(work, { schoolId, timeZone, today: dayOf(now, timeZone), gateNames }, changes);
+      await announce(work, changes);
     },
   };
 }
+
+/** A ledger of one school. */
+export const openLedger = (work: Work, schoolId: string, keys: PageKey[]): Promise<Ledger> =>
+  openSharedLedger(
+    work,
+    keys.map(({ studentId, day }) => ({ schoolId, studentId, day })),
+  );
 
 /** Derives days again, after the cut-off has passed or their terms have changed. */
 export async function rederive(work: Work, schoolId: string, keys: PageKey[]): Promise<void> {

@@ -2,14 +2,16 @@ import type { GateStudent } from '@school-safety/core/matching';
 import { photoUrlOf } from '../photos/service';
 import type { Db } from '../platform/database';
 
-/** Students as a gate shows them; finish each row with `toGateStudent`. */
-export const gateStudentsOf = (db: Db, schoolId: string) =>
+/** Students of any school as a gate shows them; finish each row with `toGateStudent`. */
+export const gateStudents = (db: Db) =>
   db
     .selectFrom('students')
     .innerJoin('classes', 'classes.id', 'students.classId')
     .select(['students.id', 'students.name', 'students.classId', 'classes.name as className'])
-    .select(['admissionNo', 'students.photoId', 'faceStatus', 'goesHome'])
-    .where('students.schoolId', '=', schoolId);
+    .select(['admissionNo', 'students.photoId', 'faceStatus', 'goesHome']);
+
+export const gateStudentsOf = (db: Db, schoolId: string) =>
+  gateStudents(db).where('students.schoolId', '=', schoolId);
 
 type Row = Awaited<ReturnType<ReturnType<typeof gateStudentsOf>['executeTakeFirstOrThrow']>>;
 

@@ -6,11 +6,12 @@ import {
   type GateStudent,
 } from '@school-safety/core/matching';
 import { hasLeft, isOnRoll } from '@school-safety/core/students';
+import { batched } from '../platform/batched';
 import type { Context } from '../platform/context';
 import type { Employment } from '../platform/http/route';
 import { anyOf } from '../platform/sql';
 import { nearestIn } from './face-index';
-import { gateStudentsOf, toGateStudent } from './queries';
+import { gateStudents, toGateStudent } from './queries';
 import { facesVersion, studentIndex } from './student-index';
 
 export interface RankedStudent extends Candidate {
@@ -20,15 +21,25 @@ export interface RankedStudent extends Candidate {
   onRoll: boolean;
 }
 
-const readCandidates = ({ db }: Context, schoolId: string, candidates: Candidate[]) =>
-  gateStudentsOf(db, schoolId)
-    .innerJoin('schools', 'schools.id', 'students.schoolId')
-    .innerJoin('faceSets', 'faceSets.schoolId', 'students.schoolId')
-    .leftJoin('faceTwins', 'faceTwins.studentId', 'students.id')
-    .select(['admittedOn', 'withdrawnOn', 'faceTwins.source as twinSource'])
-    .select(['matchThreshold', 'version'])
-    .where('students.id', '=', anyOf(candidates.map(({ ownerId }) => ownerId)))
-    .execute();
+const readCandidates = batched(
+  async ({ db }, shortlists: { schoolId: string; candidates: Candidate[] }[]) => {
+    const ids = shortlists.flatMap(({ candidates }) => candidates.map(({ ownerId }) => ownerId));
+    const rows = await gateStudents(db)
+      .innerJoin('schools', 'schools.id', 'students.schoolId')
+      .innerJoin('faceSets', 'faceSets.schoolId', 'students.schoolId')
+      .leftJoin('faceTwins', 'faceTwins.studentId', 'students.id')
+      .select(['admittedOn', 'withdrawnOn', 'faceTwins.source as twinSource'])
+      .select(['students.schoolId', 'matchThreshold', 'version'])
+      .where('students.id', '=', anyOf(ids))
+      .execute();
+    const byId = new Map(rows.map(row => [row.id, row]));
+    return shortlists.map(({ schoolId, candidates }) =>
+      candidates
+        .flatMap(({ ownerId }) => byId.get(ownerId) ?? [])
+        .filter(row => row.schoolId === schoolId),
+    );
+  },
+);
 
 /**
  * The school's students most like a face, best first. The one query that names them also shows
@@ -43,7 +54,7 @@ export async function rankStudents(
   async function attempt(version?: number) {
     const index = await studentIndex(ctx, schoolId, version);
     const candidates = nearestIn(index, face, SHORTLIST_SIZE, exceptStudentId);
-    return { index, candidates, rows: await readCandidates(ctx, schoolId, candidates) };
+    return { index, candidates, rows: await readCandidates(ctx, { schoolId, candidates }) };
   }
   const first = await attempt();
   const version = first.rows[0]?.version ?? (await facesVersion(ctx.db, schoolId));

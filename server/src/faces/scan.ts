@@ -1,3 +1,4 @@
+import type { GateScan } from '@school-safety/core/attendance';
 import type { BodyOf } from '@school-safety/core/common';
 import {
   decideMatch,
@@ -5,13 +6,35 @@ import {
   type ScanAnswer,
   type gateApi,
 } from '@school-safety/core/matching';
-import { recordGateEvents } from '../attendance';
+import { sql } from 'kysely';
+import { recordSightings, type Sighting } from '../attendance';
+import { batched } from '../platform/batched';
 import type { Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { notFound } from '../platform/sql';
 import { transact } from '../platform/work';
 import { touchGate } from './gates';
 import { rankStudents } from './ranking';
+
+interface Match {
+  caller: StaffCaller;
+  scan: Omit<GateScan, 'at'>;
+}
+
+/** Scans that arrive together, from any gates, are committed together. */
+const recordMatch = batched((ctx, matches: Match[]) =>
+  transact(ctx, async work => {
+    if (matches.length > 1) {
+      // If one child is locked for long, this fails and each scan is recorded on its own.
+      await sql`set local lock_timeout = '50ms'`.execute(work.db);
+    }
+    const at = work.now.toISOString();
+    return recordSightings(
+      work,
+      matches.map(({ caller, scan }): Sighting => ({ caller, event: { ...scan, at } })),
+    );
+  }),
+);
 
 export async function scanFace(
   ctx: Context,
@@ -31,19 +54,17 @@ export async function scanFace(
     return { matched: false, doubt: reason, shortlist };
   }
 
-  const [result] = await transact(ctx, work =>
-    recordGateEvents(work, caller, [
-      {
-        ...scan,
-        studentId: best.student.id,
-        at: work.now.toISOString(),
-        source: 'face',
-        confidence: best.confidence,
-        canAsk: true,
-      },
-    ]),
-  );
-  if (!result || (result.outcome === 'rejected' && result.reason === 'unknown_gate')) {
+  const result = await recordMatch(ctx, {
+    caller,
+    scan: {
+      ...scan,
+      studentId: best.student.id,
+      source: 'face',
+      confidence: best.confidence,
+      canAsk: true,
+    },
+  });
+  if (result.outcome === 'rejected' && result.reason === 'unknown_gate') {
     throw notFound();
   }
   return { matched: true, ...best, result, others };

@@ -1,7 +1,8 @@
 import { SECOND, type QueryOf } from '@school-safety/core/common';
 import type { Notice, noticesApi } from '@school-safety/core/notices';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { batched } from '../platform/batched';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
@@ -10,7 +11,7 @@ import { anyOf } from '../platform/sql';
 
 const NOTICES_PER_POLL = 100;
 
-const noticesOf = (db: Db, userId: string) =>
+const noticesOf = (db: Db, userId: string | RawBuilder<string>) =>
   db
     .selectFrom('notices')
     .select(['id', 'position', 'title', 'body', 'data', 'createdAt'])
@@ -30,15 +31,26 @@ const toNotice = ({
   at: createdAt.toISOString(),
 });
 
+const waitingFor = batched(async ({ db }, userIds: string[]) => {
+  const oldest = noticesOf(db, sql`reader`)
+    .where('fetchedAt', 'is', null)
+    .orderBy('position')
+    .limit(sql.lit(NOTICES_PER_POLL));
+  const { rows } = await sql<Parameters<typeof toNotice>[0] & { turn: number }>`
+    select turn, notice.* from unnest(${userIds}::uuid[]) with ordinality as readers (reader, turn),
+      lateral ${oldest} as notice
+    order by position`.execute(db);
+  const inboxes = userIds.map((): Notice[] => []);
+  rows.forEach(row => inboxes[row.turn - 1]?.push(toNotice(row)));
+  return inboxes;
+});
+
 export async function pollInbox(
   ctx: Context,
   userId: string,
   waitSeconds: number,
 ): Promise<Notice[]> {
-  const readWaiting = async () => {
-    const query = noticesOf(ctx.db, userId).where('fetchedAt', 'is', null);
-    return (await query.orderBy('position').limit(NOTICES_PER_POLL).execute()).map(toNotice);
-  };
+  const readWaiting = () => waitingFor(ctx, userId);
   if (waitSeconds === 0 || ctx.closing.aborted) {
     return readWaiting();
   }

@@ -12,12 +12,10 @@ import { transact } from '../platform/work';
 import { lockSchool } from '../schools/queries';
 import { lockRoll } from './locking';
 import { planImport } from './planning';
-import { readRosterFile } from './read-file';
+import { readUpload } from './read-upload';
 import { writeImport } from './writing';
 
 type Upload = BodyOf<typeof rosterApi.preview>;
-
-const read = ({ file, mapping }: Upload) => readRosterFile(Buffer.from(file, 'base64'), mapping);
 
 const toPreviewRows = (plans: StudentPlan[]) =>
   plans.slice(0, MAX_PREVIEW_ROWS).map(({ values, changes }) => ({ ...values, changes }));
@@ -27,7 +25,7 @@ export async function previewImport(
   caller: StaffCaller,
   upload: Upload,
 ): Promise<RosterPreview> {
-  const reading = await read(upload);
+  const reading = await readUpload(upload);
   const { students, problems, outcome } = await planImport(readerOf(ctx), caller.staff, reading);
   const differing = students.filter(plan => plan.changes.length > 0);
   return {
@@ -47,7 +45,7 @@ export async function importRoster(
   caller: StaffCaller,
   upload: Upload,
 ): Promise<RosterOutcome> {
-  const reading = await read(upload);
+  const reading = await readUpload(upload);
   return transact(ctx, async work => {
     const { schoolId } = caller.staff;
     await lockSchool(work.db, schoolId);

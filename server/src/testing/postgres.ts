@@ -33,8 +33,7 @@ function unprivilegedUser() {
 }
 
 /** A PostgreSQL of the caller's own, on a free loopback port, with its stock durability. */
-export async function startPostgres(): Promise<TestPostgres> {
-  const programs = findPrograms();
+export async function startPostgres(programs = findPrograms()): Promise<TestPostgres> {
   const folder = mkdtempSync(join(tmpdir(), 'school-safety-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);

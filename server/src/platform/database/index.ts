@@ -1,8 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import type { Bus } from './bus';
 import { openEmbedded, type EmbeddedTarget } from './embedded';
 import { migrate } from './migrate';
-import { statementPool } from './pool';
+import { camelCased } from './naming';
+import { statementPool, type Engine } from './pool';
 import { openPostgres } from './postgres';
 import type { Tables } from './tables';
 
@@ -35,13 +36,13 @@ export async function openDatabase(target: DatabaseTarget): Promise<Database> {
   return database;
 }
 
+export const openEngine = (target: DatabaseTarget): Promise<Engine> =>
+  'url' in target ? openPostgres(target.url) : openEmbedded(target);
+
 /** Opens the database as it is, for backing up and restoring. */
 export async function connectDatabase(target: DatabaseTarget): Promise<Database> {
-  const engine = 'url' in target ? await openPostgres(target.url) : await openEmbedded(target);
-  const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: statementPool(engine.pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const engine = await openEngine(target);
+  const db = new Kysely<Tables>(camelCased(statementPool(engine.pool)));
   let closing: Promise<void> | undefined;
   return { db, bus: engine.bus, close: () => (closing ??= engine.close()) };
 }

@@ -1,14 +1,11 @@
 import type { ServerOptions } from 'node:https';
-import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import swagger from '@fastify/swagger';
 import { SECOND, commonProblems } from '@school-safety/core/common';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
+import { z } from 'zod';
 import type { Clock } from '../clock';
 import { sendProblem } from './problems';
 
@@ -29,6 +26,12 @@ const describeError = (error: Error & { code?: string }) => ({
   stack: error.stack ?? '',
 });
 
+/** Checks a reply and strips unknown keys. The schema is compiled when it is first needed. */
+function serializerOf({ schema }: { schema: z.ZodType }) {
+  let compiled: z.ZodType | undefined;
+  return (reply: unknown) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+}
+
 export async function createHttpServer(
   clock: Clock,
   options: HttpOptions,
@@ -48,7 +51,7 @@ export async function createHttpServer(
   }) as unknown as FastifyInstance;
 
   http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler(serializerCompiler);
+  http.setSerializerCompiler<z.ZodType>(serializerOf);
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler(() => {
     throw commonProblems.not_found();
@@ -59,7 +62,8 @@ export async function createHttpServer(
     next();
   });
 
-  await http.register(helmet, {
+  // Built once: Fastify's own plugin builds it again for each request.
+  const setSafetyHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -72,6 +76,9 @@ export async function createHttpServer(
       },
     },
   });
+  http.addHook('onRequest', (request, reply, next) =>
+    setSafetyHeaders(request.raw, reply.raw, () => next()),
+  );
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',

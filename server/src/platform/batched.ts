@@ -1,0 +1,75 @@
+import type { Context } from './context';
+import { isUnavailable } from './database';
+
+const MOST_IN_A_BATCH = 100;
+/** The longest that a call waits for the batch before it, in milliseconds. */
+const PATIENCE = 20;
+
+/** Resolves to one result for each item, in their order. If it fails, it must change nothing. */
+type RunBatch<Item, Result> = (ctx: Context, items: Item[]) => Promise<Result[]>;
+
+interface Call<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+class Batcher<Item, Result> {
+  private readonly waiting: Call<Item, Result>[] = [];
+  private busy = false;
+
+  constructor(private readonly run: (items: Item[]) => Promise<Result[]>) {}
+
+  add(item: Item): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      this.waiting.push({ item, resolve, reject });
+      this.startSoon();
+    });
+  }
+
+  /** Once this turn of the event loop has read every request that is ready. */
+  private startSoon(): void {
+    if (!this.busy && this.waiting.length > 0) {
+      this.busy = true;
+      setImmediate(() => void this.start());
+    }
+  }
+
+  private async start(): Promise<void> {
+    const settled = this.settle(this.waiting.splice(0, MOST_IN_A_BATCH));
+    await new Promise(moveOn => {
+      const timer = setTimeout(moveOn, PATIENCE);
+      void settled.then(() => moveOn(clearTimeout(timer)));
+    });
+    this.busy = false;
+    this.startSoon();
+  }
+
+  private async settle(calls: Call<Item, Result>[]): Promise<void> {
+    try {
+      const results = await this.run(calls.map(call => call.item));
+      calls.forEach((call, index) => call.resolve(results[index] as Result));
+    } catch (error) {
+      if (calls.length === 1 || isUnavailable(error)) {
+        calls.forEach(call => call.reject(error));
+      } else {
+        // One call's fault must not fail those that happened to arrive beside it.
+        await Promise.all(calls.map(call => this.settle([call])));
+      }
+    }
+  }
+}
+
+/**
+ * Lets concurrent requests share their statements. A call on an idle server runs alone and at
+ * once; those that arrive meanwhile make the next batch. A batch starts only after each of its
+ * calls was made, so nothing that it reads is stale. Never call it inside a transaction.
+ */
+export function batched<Item, Result>(run: RunBatch<Item, Result>) {
+  const batchers = new WeakMap<Context, Batcher<Item, Result>>();
+  return (ctx: Context, item: Item): Promise<Result> => {
+    const batcher = batchers.get(ctx) ?? new Batcher((items: Item[]) => run(ctx, items));
+    batchers.set(ctx, batcher);
+    return batcher.add(item);
+  };
+}
