@@ -141,7 +141,7 @@ export const absenceCorrected = defineNotice({
   en: { title: CORRECTION.en, body: '{{child}} counts as present on {{date}}, not absent.' },
   hi: {
     title: CORRECTION.hi,
-    body: '{{date}} को {{child}} की अनुपस्थिति हटाकर उपस्थिति दर्ज की गई है।',
+    body: '{{date}} को {{child}} की अनुपस्थिति हटाकर हाज़िरी दर्ज की गई है।',
   },
   bn: { title: CORRECTION.bn, body: '{{date}} তারিখে {{child}} অনুপস্থিত নয়, উপস্থিত হিসেবে গণ্য।' },
 });

@@ -31,7 +31,7 @@ export const releasedToGoHome = defineNotice({
   sms: 'never',
   en: { title: 'Released from class', body: '{{child}} was released at {{time}}.' },
   hi: { title: 'कक्षा से छुट्टी', body: '{{child}} की छुट्टी {{time}} बजे हुई।' },
-  bn: { title: 'ক্লাস থেকে ছুটি', body: '{{time}}-এ {{child}}-এর ছুটি হয়েছে।' },
+  bn: { title: 'শ্রেণি থেকে ছুটি', body: '{{time}}-এ {{child}}-এর ছুটি হয়েছে।' },
 });
 
 export const releasedEarly = defineNotice({
@@ -237,6 +237,6 @@ export const exitWithdrawn = defineNotice({
   hi: { title: 'सुधार', body: '{{time}} बजे {{child}} के निकास की चेतावनी गलत स्कैन से गई थी।' },
   bn: {
     title: 'সংশোধন',
-    body: '{{time}}-এ {{child}}-এর প্রস্থানের সতর্কবার্তাটি ভুল স্ক্যান থেকে গিয়েছিল।',
+    body: '{{time}}-এ {{child}}-এর প্রস্থানের অ্যালার্টটি ভুল স্ক্যান থেকে গিয়েছিল।',
   },
 });
