@@ -2,9 +2,9 @@
 import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import notifee from 'react-native-notify-kit';
-import { App } from './App';
 import { name } from './app.json';
+import { Launch } from './Launch';
 import { handleNotificationEvent } from './src/services/notices/device-notifications';
 
 notifee.onBackgroundEvent(handleNotificationEvent);
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, () => Launch);

@@ -12,6 +12,8 @@ jest.mock('react-native-localize', () => ({ findBestLanguageTag: () => ({ langua
 jest.mock('react-native-mmkv', () => ({
   createMMKV: require('react-native-mmkv/lib/createMMKV/createMockMMKV').createMockMMKV,
 }));
+// Unlocked from the start. The tests of the lock itself undo this.
+jest.mock('./src/services/storage/stores', () => require('./src/services/storage/stores.web'));
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock(

@@ -30,7 +30,7 @@ test('on a phone the app starts, signs in to Home, and keeps its tokens in the k
 
   expect(await screen.findByRole('button', { name: 'Send SOS' })).toBeOnTheScreen();
   expect(Keychain.setGenericPassword).toHaveBeenCalledWith(
-    'tokens',
+    'school-safety.tokens',
     JSON.stringify({ accessToken: 'access', refreshToken: 'refresh' }),
     expect.objectContaining({
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,

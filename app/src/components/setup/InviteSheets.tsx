@@ -3,6 +3,7 @@ import { Share2 } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 import { useMe, useSchemaForm, useTimeFormat } from '../../hooks';
+import { inSystemView } from '../../services/device/system-view';
 import { showToast } from '../../services/feedback/toasts';
 import {
   useInviteStaffMutation,
@@ -43,9 +44,9 @@ export function InviteSheet({ invite, onClose }: { invite: StaffInvite; onClose:
   const { id: inviteId, code } = invite;
   const role = t(`common:roles.${invite.role}`);
   const share = () =>
-    Share.share({ message: t('invites.message', { school, role, code }) }).catch(() =>
-      showToast({ title: t('invites.cannotShare') }),
-    );
+    inSystemView(() =>
+      Share.share({ message: t('invites.message', { school, role, code }) }),
+    ).catch(() => showToast({ title: t('invites.cannotShare') }));
 
   return (
     <Sheet

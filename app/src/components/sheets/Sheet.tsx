@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   ScrollView,
@@ -16,6 +15,7 @@ import { radius, sizes, spacing, useTheme } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { ToastHost } from '../feedback/ToastHost';
 import { Text } from '../text/Text';
+import { SheetLayer } from './SheetLayer';
 
 export interface SheetProps {
   title: string;
@@ -30,7 +30,6 @@ export interface SheetProps {
 
 const RISE = Platform.OS === 'web' ? 0 : 120;
 
-// The modal itself does not animate: iOS refuses to present one while another is fading out.
 function useRise() {
   const [offset] = useState(() => new Animated.Value(RISE));
   useEffect(() => {
@@ -50,13 +49,7 @@ function OpenSheet({ title, onClose, footer, body = 'scroll', children }: SheetP
   const insets = useSafeAreaInsets();
   const rise = useRise();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
@@ -94,7 +87,7 @@ function OpenSheet({ title, onClose, footer, body = 'scroll', children }: SheetP
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />
-    </Modal>
+    </SheetLayer>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { Tokens } from '@school-safety/core/accounts';
 import * as Keychain from 'react-native-keychain';
+import { keepSecret } from '../storage/keychain';
 
 const service = 'school-safety.tokens';
 
@@ -23,10 +24,5 @@ export async function writeTokens(tokens: Tokens | null): Promise<void> {
     await Keychain.resetGenericPassword({ service });
     return;
   }
-  // An SOS keeps sending its location while the phone is locked.
-  await Keychain.setGenericPassword('tokens', JSON.stringify(tokens), {
-    service,
-    accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
-  });
+  await keepSecret(service, JSON.stringify(tokens));
 }

@@ -1,5 +1,6 @@
 import { SECOND } from '@school-safety/core/common';
 import { fix, type Fix } from '@school-safety/core/geo';
+import { AppState, Platform } from 'react-native';
 import { observable } from '../../utils/observable';
 import { checkPermission } from '../permissions/permissions';
 import { deviceStorage } from '../storage/device-storage';
@@ -32,10 +33,14 @@ function record({ coords: { latitude: lat, longitude: lng, accuracy }, timestamp
   }
 }
 
-const isWatchWanted = () =>
-  followers > 0 && (!stopWatch || Date.now() - lastSignAt > RESTART_AFTER_SILENCE);
-
 // On Android, a watch begun while location was switched off stays silent once it is on again.
+// iOS lets a watch go on behind a locked screen, but not begin there.
+const needsRestart = () =>
+  Date.now() - lastSignAt > RESTART_AFTER_SILENCE &&
+  (Platform.OS !== 'ios' || AppState.currentState !== 'background');
+
+const isWatchWanted = () => followers > 0 && (!stopWatch || needsRestart());
+
 async function keepWatching() {
   if (isWatchWanted() && (await checkPermission('location')) === 'granted' && isWatchWanted()) {
     stopWatch?.();

@@ -63,6 +63,16 @@ test("a silent watch is begun afresh, and a fix is dated by the server's clock",
   stop();
 });
 
+test('behind a locked iPhone a silent watch is kept, as a new one would not begin', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const stop = followLocation();
+  await pass(0);
+  AppState.currentState = 'background';
+  await pass(120);
+  expect(Geolocation.clearWatch).not.toHaveBeenCalled();
+  stop();
+});
+
 test('field case 19: pings go every 10 s, and an old fix is never sent as new', async () => {
   const send = jest.fn();
   const stop = sendPings(10_000, send);

@@ -1,14 +1,14 @@
 import { Platform } from 'react-native';
-import { createMMKV } from 'react-native-mmkv';
 import { isUnreachable } from '../api';
 import { send } from '../api/http-client';
+import { openStore } from '../storage/stores';
 
 // In characters. A browser's local storage holds about five million, and unsent work shares it.
 const BUDGET = Platform.OS === 'web' ? 1_500_000 : 100_000_000;
 const PARALLEL_DOWNLOADS = 3;
 const INDEX = 'index';
 
-const photos = createMMKV({ id: 'photos' });
+const photos = openStore('photos');
 const downloads = new Map<string, Promise<string>>();
 
 /** The size of each kept photo, oldest first. */

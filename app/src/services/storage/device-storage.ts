@@ -1,7 +1,7 @@
-import { createMMKV } from 'react-native-mmkv';
 import { newClientId } from '../../utils/client-id';
+import { openStore } from './stores';
 
-export const deviceStorage = createMMKV({ id: 'school-safety' });
+export const deviceStorage = openStore('school-safety');
 
 export function installationId(): string {
   const id = deviceStorage.getString('installation') ?? newClientId();

@@ -34,6 +34,8 @@ export function Viewfinder({ facing, active, output, onStarted, onProblem }: Vie
         outputs={[output]}
         mirrorMode="off"
         resizeMode="cover"
+        // Android's default surface is neither clipped nor moved with a sheet or a sliding screen.
+        implementationMode="compatible"
         onStarted={onStarted}
         onError={() => onProblem('failed')}
       />

@@ -7,5 +7,5 @@
     <path
         android:fillColor="#62C268"
         android:fillType="evenOdd"
-        android:pathData="M32,4 L8,13 v18 c0,14 9,24 24,29 c15,-5 24,-15 24,-29 V13 z M25,25 a7,7 0 0 1 14,0 a7,7 0 0 1 -14,0 z M19,44 a13,11 0 0 1 26,0 z" />
+        android:pathData="M32 4 8 13v18c0 14 9 24 24 29 15-5 24-15 24-29V13zM25 25a7 7 0 0 1 14 0a7 7 0 0 1 -14 0zM19 44a13 11 0 0 1 26 0z" />
 </vector>
