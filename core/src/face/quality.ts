@@ -4,11 +4,11 @@ import { midpoint, place, type Size } from './picture';
 
 // The limits stand where matching starts to suffer, not where a photo stops being pretty.
 const MIN_FACE_PIXELS = 64;
-const MAX_TURN = 20;
-const NOSE_DROP = { min: 10, max: 36 };
+const MAX_TURN = 12;
+const NOSE_DROP = { min: 13, max: 38 };
 const MIN_HIGHLIGHT = 40;
 const MAX_SHADOW = 215;
-const MIN_SHARPNESS = 0.085;
+const MIN_SHARPNESS = 0.13;
 
 /** Brows to lips and cheek to cheek, in the aligned square. */
 const FEATURES = { left: 28, right: 84, top: 40, bottom: 100 };
