@@ -8,18 +8,21 @@ export const PORTRAIT_SIDE = 256;
 export interface FaceMarks {
   eyes: readonly [Point, Point];
   mouth: readonly [Point, Point];
-  /** Where the nose meets the upper lip. It tells the pose and plays no part in alignment. */
+  /** The base of the nose, which is what the phone's detector reports, not the tip. */
   nose: Point;
 }
 
 // The ArcFace positions of the eyes and mouth corners, as offsets from their common centre.
-const CENTRE = { x: 56, y: 71.94 };
-const EYE = { x: 17.62, y: -20.34 };
-const MOUTH = { x: 14.59, y: 20.34 };
+// They are drawn in by 3.5% and up by a pixel, which suits detectors other than ArcFace's own.
+const CENTRE = { x: 56, y: 71 };
+const EYE = { x: 17.02, y: -19.65 };
+const MOUTH = { x: 14.1, y: 19.65 };
+// The model learnt from crops that follow the nose tip as a head turns; the base stands in for it.
+const NOSE = { y: 77.4, pull: 0.3 };
 const SPREAD = 2 * (EYE.x ** 2 + EYE.y ** 2 + MOUTH.x ** 2 + MOUTH.y ** 2);
 
 // A portrait takes in hair and chin, which people recognise each other by.
-const PORTRAIT_SPAN = 176;
+const PORTRAIT_SPAN = 170;
 const PORTRAIT_ANCHOR = { x: PORTRAIT_SIDE / 2, y: PORTRAIT_SIDE * 0.6 };
 
 export function faceCentre({ eyes, mouth }: FaceMarks): Point {
@@ -40,7 +43,11 @@ export function alignFace(marks: FaceMarks): Placement {
   const eyeLine = rightwards(marks.eyes);
   const mouthLine = rightwards(marks.mouth);
   const drop = MOUTH.y - EYE.y;
-  return pinned(CENTRE, faceCentre(marks), {
+  const centre = faceCentre(marks);
+  const pulled = (from: number, to: number) => from + NOSE.pull * (to - from);
+  const anchor = { x: CENTRE.x, y: pulled(CENTRE.y, NOSE.y) };
+  const target = { x: pulled(centre.x, marks.nose.x), y: pulled(centre.y, marks.nose.y) };
+  return pinned(anchor, target, {
     x: (EYE.x * eyeLine.x + MOUTH.x * mouthLine.x + drop * down.y) / SPREAD,
     y: (EYE.x * eyeLine.y + MOUTH.x * mouthLine.y - drop * down.x) / SPREAD,
   });

@@ -41,7 +41,15 @@ test('a scan takes three good frames, with or without poor ones between', () => 
 test('a child standing there is one scan, through blur, dropped frames and passers-by', () => {
   const standing = times(10, face(1));
   expect(
-    peopleScanned(standing, times(20, BLURRED), standing, NOBODY, standing, times(9, CROWD), standing),
+    peopleScanned(
+      standing,
+      times(20, BLURRED),
+      standing,
+      NOBODY,
+      standing,
+      times(9, CROWD),
+      standing,
+    ),
   ).toEqual([1]);
 });
 
@@ -69,8 +77,12 @@ test('frames from either side of a crowd are not put together', () => {
 
 test('a pause neither scans, nor repeats a scan, nor loses whoever came meanwhile', () => {
   expect(peopleScanned(times(9, paused(face(1))))).toEqual([]);
-  expect(peopleScanned(times(3, face(1)), times(20, paused(face(1))), times(9, face(1)))).toEqual([1]);
-  expect(peopleScanned(times(3, face(1)), times(9, paused(face(2))), times(3, face(2)))).toEqual([1, 2]);
+  expect(peopleScanned(times(3, face(1)), times(20, paused(face(1))), times(9, face(1)))).toEqual([
+    1,
+  ]);
+  expect(peopleScanned(times(3, face(1)), times(9, paused(face(2))), times(3, face(2)))).toEqual([
+    1, 2,
+  ]);
 });
 
 test('no order of frames mixes two faces', () => {

@@ -4,13 +4,19 @@ import { readdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import { join, sep } from 'node:path';
 
-/** `describe` gives a photo's one vector; `vary` gives one for each of several altered copies. */
-export type PhotoJob = 'describe' | 'vary';
-export type PhotoRequest = { job: PhotoJob; tflite: Uint8Array } | { path: string };
+export interface PhotoFolder {
+  folder: string;
+  /** As `person/photo.jpg`. */
+  files: string[];
+}
+export type PhotoRequest = { tflite: Uint8Array } | { path: string };
+export interface PhotoAnswer {
+  vector: number[] | null;
+}
 
 const PROGRESS_EVERY = 200;
 
-/** The photos of a folder that has one subfolder a person, as `person/photo.jpg`. */
+/** The photos of a folder that has one subfolder a person. */
 export async function listPhotos(folder: string): Promise<string[]> {
   return (await readdir(folder, { recursive: true }))
     .map(path => path.split(sep).join('/'))
@@ -18,14 +24,11 @@ export async function listPhotos(folder: string): Promise<string[]> {
     .sort();
 }
 
-/** Works through photos on every core. A refused photo has no vectors. */
+/** Works through photos on every core. A refused photo has no vector. */
 export async function processPhotos(
-  {
-    folder,
-    files,
-    ...setup
-  }: { folder: string; files: string[]; job: PhotoJob; tflite: Uint8Array },
-  onResult: (file: string, vectors: number[][]) => void,
+  { folder, files }: PhotoFolder,
+  tflite: Uint8Array,
+  onResult: (file: string, vector: number[] | null) => void,
 ): Promise<void> {
   const waiting = files.values();
   let finished = 0;
@@ -35,15 +38,15 @@ export async function processPhotos(
     const stopped = new AbortController();
     worker.once('exit', () => stopped.abort());
     const answers = on(worker, 'message', { signal: stopped.signal });
-    const ask = async (request: PhotoRequest): Promise<number[][]> => {
+    const ask = async (request: PhotoRequest): Promise<PhotoAnswer> => {
       worker.send(request);
       return (await answers.next()).value[0];
     };
     try {
       await answers.next();
-      await ask(setup);
+      await ask({ tflite });
       for (const file of waiting) {
-        onResult(file, await ask({ path: join(folder, file) }));
+        onResult(file, (await ask({ path: join(folder, file) })).vector);
         if (++finished % PROGRESS_EVERY === 0 || finished === files.length) {
           console.error(`${finished} of ${files.length} photos`);
         }

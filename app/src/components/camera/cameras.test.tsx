@@ -126,7 +126,12 @@ test('a code is reported once each time it is held up, and two at once not at al
 
 test('a photo is reduced, encoded and released', async () => {
   const small = jpegImage();
-  const image = { width: 3000, height: 4000, resizeAsync: jest.fn(async () => small), dispose: jest.fn() };
+  const image = {
+    width: 3000,
+    height: 4000,
+    resizeAsync: jest.fn(async () => small),
+    dispose: jest.fn(),
+  };
   const photo = { toImageAsync: async () => image, dispose: jest.fn() };
   usePhotoOutput.mockReturnValue({ capturePhoto: async () => photo });
   const onPhoto = jest.fn();

@@ -18,10 +18,10 @@ const MARKS = {
   NOSE_BASE: { x: 294, y: 352 },
 };
 const ALIGNED = [
-  [38, 52],
-  [74, 52],
-  [42, 92],
-  [71, 92],
+  [39, 51],
+  [73, 51],
+  [42, 91],
+  [70, 91],
 ];
 const FORMATS = ['RGBA', 'BGRA', 'ARGB', 'ABGR', 'RGBX', 'BGRX', 'XRGB', 'XBGR', 'RGB', 'BGR'];
 
@@ -31,12 +31,12 @@ async function pixelsOf(image) {
   return { data, width: info.width, height: info.height };
 }
 
-/** A real face, with a blue dot on each eye and mouth corner. */
+/** A real face, its eyes and mouth corners dotted blue: wide dots, as no face is the average. */
 let upright;
 beforeAll(async () => {
   const dots = Object.values(MARKS)
     .slice(0, 4)
-    .map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="12" fill="#00f"/>`);
+    .map(({ x, y }) => `<circle cx="${x}" cy="${y}" r="16" fill="#00f"/>`);
   const svg = `<svg width="${WIDTH}" height="${HEIGHT}">${dots.join('')}</svg>`;
   upright = await pixelsOf(
     sharp(GROUP_PHOTO)
@@ -162,7 +162,12 @@ test('a portrait is upright, and is cut even where it overhangs the frame', asyn
   const [straight, sideways] = [await portraitAt(0), await portraitAt(270)];
   expect(straight).toMatchObject({ width: 256, height: 256, format: 'RGBA' });
   const leftEye = (124 * 256 + 102) * 4;
-  expect([...straight.data.slice(leftEye, leftEye + 4)]).toEqual([0, 0, expect.closeTo(255, -1), 255]);
+  expect([...straight.data.slice(leftEye, leftEye + 4)]).toEqual([
+    0,
+    0,
+    expect.closeTo(255, -1),
+    255,
+  ]);
   expect(sideways.data.every((value, at) => abs(value - straight.data[at]) <= 1)).toBe(true);
 });
 
