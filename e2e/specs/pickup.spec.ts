@@ -277,8 +277,8 @@ test('offline, the guard hands over from the kept list, and the server checks it
   await world.advance(5 * MINUTE);
   await guard.context().setOffline(false);
   await expect.poll(day.history).toMatchObject([
-    { kind: 'handed_over', method: 'offline', idDocument: 'government_id' },
     { kind: 'refused', reason: 'blocked' },
+    { kind: 'handed_over', method: 'offline', idDocument: 'government_id' },
   ]);
   expect(await day.history(om.studentId)).toMatchObject([
     { kind: 'incident', reason: 'not_released' },

@@ -1,6 +1,6 @@
-import type { QueryOf } from '@school-safety/core/common';
+import { instant, type QueryOf } from '@school-safety/core/common';
 import type { pickupApi } from '@school-safety/core/pickup';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import { z } from 'zod';
 import { audit } from '../audit/record';
 import type { Reader } from '../platform/context';
@@ -60,15 +60,20 @@ export async function readHistory(
   } else {
     query = query.where('events.kind', 'in', ['incident', 'left_unverified']);
   }
-  const before = readCursor(cursor, z.int());
-  const rows = await (before === undefined ? query : query.where('events.position', '<', before))
+  const before = readCursor(cursor, z.tuple([instant, z.int()]));
+  if (before) {
+    query = query.where(sql<boolean>`(events.at, events.position) < (${before[0]}, ${before[1]})`);
+  }
+  // By their own times, since what happened offline arrives late.
+  const rows = await query
+    .orderBy('events.at', 'desc')
     .orderBy('events.position', 'desc')
     .limit(limit + 1)
     .execute();
   return toPage(
     rows,
     limit,
-    row => row.position,
+    row => [row.at, row.position],
     row => ({
       ...row,
       at: row.at.toISOString(),

@@ -171,3 +171,16 @@ test('a refusal at another gate makes an incident only if it came first', async 
     expect(await day.sync([day.offline({ at: world.at(given).toISOString() })])).toEqual([outcome]);
   }
 });
+
+test('the history pages through events by their own times, not their arrival', async () => {
+  const day = await openAfternoon(world);
+  world.jumpTo('15:00');
+  const times = ['14:20', '14:05', '14:20', '14:40'].map(time => world.at(time).toISOString());
+  await day.sync(times.map(at => day.offline({ at })));
+  const page = (cursor?: string | null) =>
+    day.school.admin.call(pickupApi.history, { query: { limit: 2, cursor: cursor ?? undefined } });
+  const first = await page();
+  const second = await page(first.nextCursor);
+  expect([...first.items, ...second.items].map(event => event.at)).toEqual(times.sort().reverse());
+  expect(second.nextCursor).toBeNull();
+});

@@ -30,7 +30,7 @@ export const pickup = statements(`
     foreign key (school_id, gate_id) references gates (school_id, id)
   );
   create index on pickup_events (student_id, position);
-  create index on pickup_events (school_id, position) where kind in ('incident', 'left_unverified');
+  create index on pickup_events (school_id, at) where kind in ('incident', 'left_unverified');
   create unique index pickup_events_one_handover on pickup_events (student_id, day, round)
     where kind = 'handed_over';
 
