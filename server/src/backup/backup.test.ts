@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { migrations } from '../platform/database/migrations';
 import { statements } from '../platform/database/migrations/statements';
 import { openTestDatabase } from '../testing/database';
-import { tableContents } from '../testing/table-contents';
+import { rowsOf } from '../testing/whole-database';
 import { tempFolder } from '../testing/temp-folder';
 import { readBackup } from './read';
 import { restoreBackup } from './restore';
@@ -59,7 +59,7 @@ test('any table comes back exactly, with its counters and links', async () => {
 
   expect((await readBackup(file)).masterKey).toBe(KEY);
   expect(await restore(target, file)).toBe(452);
-  expect(await tableContents(target)).toEqual(await tableContents(source));
+  expect(await rowsOf(target)).toEqual(await rowsOf(source));
   const { rows } = await sql`insert into hens default values returning id`.execute(target);
   expect(rows).toEqual([{ id: 3 }]);
   await expect(sql`insert into eggs values (999, 999)`.execute(target)).rejects.toMatchObject({
@@ -73,7 +73,7 @@ test('a damaged backup restores nothing, and a sound one can follow', async () =
   const file = await backUp(source);
   const sound = readFileSync(file);
   const text = gunzipSync(sound).toString();
-  const empty = await tableContents(target);
+  const empty = await rowsOf(target);
 
   for (const [bytes, message] of [
     [sound.subarray(0, -100), 'damaged'],
@@ -86,7 +86,7 @@ test('a damaged backup restores nothing, and a sound one can follow', async () =
   ]) {
     writeFileSync(file, bytes);
     await expect(restore(target, file)).rejects.toThrow(message);
-    expect(await tableContents(target)).toEqual(empty);
+    expect(await rowsOf(target)).toEqual(empty);
   }
   await expect(restore(target, `${file}.missing`)).rejects.toThrow('Cannot read');
   writeFileSync(file, sound);

@@ -8,7 +8,7 @@ import { readerOf } from '../platform/context';
 import { runCommand } from '../testing/command';
 import { expectSampleDayKept } from '../testing/expect-sample-day';
 import { playSampleDay } from '../testing/sample-day';
-import { tableContents } from '../testing/table-contents';
+import { rowsOf } from '../testing/whole-database';
 import { tempFolder } from '../testing/temp-folder';
 import { newInstallation, worldOn } from './installation';
 
@@ -19,7 +19,7 @@ test('a school moves from the embedded database to PostgreSQL, keys included', a
   expect(await runCommand(embedded, 'invite')).toMatchObject(succeeds);
   const before = await worldOn(embedded);
   await playSampleDay(before);
-  const contents = await tableContents(before.db);
+  const contents = await rowsOf(before.db);
   await before.close();
 
   const file = join(tempFolder(), 'school.gz');
@@ -29,7 +29,7 @@ test('a school moves from the embedded database to PostgreSQL, keys included', a
 
   const MASTER_KEY = readFileSync(join(DATA_DIR, 'master.key'), 'utf8').trim();
   const after = await worldOn({ DATA_DIR, DATABASE_URL, MASTER_KEY });
-  expect(await tableContents(after.db)).toEqual(contents);
+  expect(await rowsOf(after.db)).toEqual(contents);
   await expectSampleDayKept(after);
   await after.close();
 });
