@@ -13,8 +13,10 @@ export interface Candidate {
 }
 
 const LANES = 8;
-// A constant of this module, which the compiler can fold into the loop.
-const WIDTH = FACE_VECTOR_LENGTH;
+
+/** Rows are stored in blocks of eight, interleaved, so that a scan reads memory in order. */
+const placeOf = (row: number, index: number) =>
+  (row - (row % LANES)) * FACE_VECTOR_LENGTH + index * LANES + (row % LANES);
 
 /** The templates that a face is tried against, packed for an exact scan. */
 export class Gallery {
@@ -25,9 +27,13 @@ export class Gallery {
   constructor(templates: readonly Template[]) {
     const padded = Math.ceil(templates.length / LANES) * LANES;
     this.ownerIds = templates.map(template => template.ownerId);
-    this.rows = new Float32Array(padded * WIDTH);
+    this.rows = new Float32Array(padded * FACE_VECTOR_LENGTH);
     this.scores = new Float64Array(padded);
-    templates.forEach(({ vector }, row) => this.rows.set(vector, row * WIDTH));
+    templates.forEach(({ vector }, row) => {
+      for (let i = 0; i < FACE_VECTOR_LENGTH; i++) {
+        this.rows[placeOf(row, i)] = vector[i] as number;
+      }
+    });
   }
 
   get size(): number {
@@ -35,7 +41,11 @@ export class Gallery {
   }
 
   vectorAt(row: number): Float32Array {
-    return this.rows.subarray(row * WIDTH, (row + 1) * WIDTH);
+    const vector = new Float32Array(FACE_VECTOR_LENGTH);
+    for (let i = 0; i < FACE_VECTOR_LENGTH; i++) {
+      vector[i] = this.rows[placeOf(row, i)] as number;
+    }
+    return vector;
   }
 
   /** The people most like a face, best first, leaving out `exceptOwnerId`. */
@@ -58,8 +68,9 @@ export class Gallery {
 }
 
 // Eight rows share each read of the probe, and their sums do not wait on one another.
+// `| 0` spares each index an overflow check.
 function scoreRows(rows: Float32Array, probe: Float64Array, scores: Float64Array): void {
-  for (let row = 0; row < scores.length; row += LANES) {
+  for (let row = 0, at = 0; row < scores.length; row += LANES) {
     let a = 0;
     let b = 0;
     let c = 0;
@@ -68,16 +79,16 @@ function scoreRows(rows: Float32Array, probe: Float64Array, scores: Float64Array
     let f = 0;
     let g = 0;
     let h = 0;
-    for (let i = 0, at = row * WIDTH; i < WIDTH; i++, at++) {
+    for (let i = 0; i < probe.length; i++, at += LANES) {
       const x = probe[i] as number;
       a += x * (rows[at] as number);
-      b += x * (rows[at + WIDTH] as number);
-      c += x * (rows[at + 2 * WIDTH] as number);
-      d += x * (rows[at + 3 * WIDTH] as number);
-      e += x * (rows[at + 4 * WIDTH] as number);
-      f += x * (rows[at + 5 * WIDTH] as number);
-      g += x * (rows[at + 6 * WIDTH] as number);
-      h += x * (rows[at + 7 * WIDTH] as number);
+      b += x * (rows[(at + 1) | 0] as number);
+      c += x * (rows[(at + 2) | 0] as number);
+      d += x * (rows[(at + 3) | 0] as number);
+      e += x * (rows[(at + 4) | 0] as number);
+      f += x * (rows[(at + 5) | 0] as number);
+      g += x * (rows[(at + 6) | 0] as number);
+      h += x * (rows[(at + 7) | 0] as number);
     }
     scores[row] = a;
     scores[row + 1] = b;

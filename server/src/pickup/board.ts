@@ -33,7 +33,10 @@ const tally = (today: SchoolDay, now: Date) =>
     .select([today.isAway.as('away'), IS_OUT.as('out')])
     .select(sql<boolean>`(${isUrgent} or ${isUncollected(today, now)})`.as('needsAttention'))
     .select(sql<number>`count(*)`.as('count'))
-    .groupBy(sql`1, 2, 3, 4, 5, 6, 7, 8`)
+    // By the stored columns, so that the expressions above run for each group and not each child.
+    .groupBy(['classes.id', 'students.classId', 'students.batchId', 'students.goesHome'])
+    .groupBy(['sessions.state', 'sessions.remindAt'])
+    .groupBy(['attendance.status', 'attendance.whereabouts', 'attendance.handedOver'])
     .execute();
 
 type Tally = Awaited<ReturnType<typeof tally>>;

@@ -8,7 +8,7 @@ import {
 } from '@school-safety/core/pickup';
 import type { Reader } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
-import { schoolDay, summaryOf } from './children';
+import { STATE, schoolDay, summaryOf } from './children';
 import { collectorOf, peopleIn } from './people';
 import { gateIn } from './sessions';
 
@@ -20,8 +20,16 @@ export async function readGateList(
   const day = dayOf(now, timeZone);
   const gate = gateId && (await gateIn(db, schoolId, gateId));
   const today = await schoolDay(db, schoolId, day);
-  const rows = await today.children.select('students.admissionNo').execute();
+  const rows = await today.roll
+    .select(['students.id as studentId', 'students.name', 'students.photoId'])
+    .select(['students.admissionNo', 'classes.name as className', STATE.as('state')])
+    .orderBy('students.name')
+    .orderBy('students.id')
+    .execute();
   const listed = await peopleIn(db, schoolId)
+    .clearSelect()
+    .select(['guardianships.id', 'guardianships.name', 'guardianships.photoId', 'relation'])
+    .select(['studentId', 'status', 'validFrom', 'validUntil'])
     .where('status', 'in', ['active', 'blocked'])
     .where(row =>
       row('validUntil', 'is', null).or('validUntil', '>=', day).or('status', '=', 'blocked'),

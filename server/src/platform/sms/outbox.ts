@@ -59,7 +59,10 @@ async function sendDue(ctx: Context, routine: boolean): Promise<void> {
     if (claimed.length === 0) {
       return;
     }
-    const settled = await Promise.all(claimed.map(text => trySending(ctx, text)));
+    const overLimit = await countAgainstLimits(ctx, claimed);
+    const settled = await Promise.all(
+      claimed.map(text => trySending(ctx, text, overLimit.has(text))),
+    );
     const ids = claimed.filter((_, index) => settled[index]).map(text => text.id);
     await ctx.db.deleteFrom('smsOutbox').where('id', '=', anyOf(ids)).execute();
   }
@@ -89,21 +92,34 @@ function claim({ db, clock }: Context, routine: boolean): Promise<Queued[]> {
     .execute();
 }
 
-async function isWithinLimit(ctx: Context, { lane, phone, schoolId }: Queued): Promise<boolean> {
-  const [count, subject] =
-    lane === 'routine'
-      ? [ctx.routineSmsDailyCap, schoolId ?? phone]
-      : [DAILY_LIMIT_PER_NUMBER[lane], phone];
-  const used = await countUses(
-    readerOf(ctx),
-    { name: `sms ${lane}`, count, windowMs: DAY },
-    subject,
-  );
-  return used.count <= count;
+const limitOf = (ctx: Context, { lane, phone, schoolId }: Queued) =>
+  lane === 'routine'
+    ? { lane, count: ctx.routineSmsDailyCap, subject: schoolId ?? phone }
+    : { lane, count: DAILY_LIMIT_PER_NUMBER[lane], subject: phone };
+
+/**
+ * Counts the texts on their first try, and resolves to those past their daily limit. Each limit is
+ * counted once and in turn: a school's texts would otherwise fill the pool, queueing for one row.
+ */
+async function countAgainstLimits(ctx: Context, claimed: Queued[]): Promise<Set<Queued>> {
+  const reader = readerOf(ctx);
+  const groups = new Map<string, ReturnType<typeof limitOf> & { texts: Queued[] }>();
+  for (const text of claimed.filter(each => each.attempts === 1 && each.expiresAt > reader.now)) {
+    const limit = limitOf(ctx, text);
+    const key = `${limit.lane} ${limit.subject}`;
+    groups.set(key, { ...limit, texts: [...(groups.get(key)?.texts ?? []), text] });
+  }
+  const overLimit = new Set<Queued>();
+  for (const { lane, count, subject, texts } of groups.values()) {
+    const limit = { name: `sms ${lane}`, count, windowMs: DAY };
+    const usedBefore = (await countUses(reader, limit, subject, texts.length)).count - texts.length;
+    texts.slice(Math.max(0, count - usedBefore)).forEach(text => overLimit.add(text));
+  }
+  return overLimit;
 }
 
 /** Resolves to whether the text is finished with, sent or not. */
-async function trySending(ctx: Context, queued: Queued): Promise<boolean> {
+async function trySending(ctx: Context, queued: Queued, isOverLimit: boolean): Promise<boolean> {
   const { id, phone, lane, attempts } = queued;
   const drop = (reason: string) => {
     ctx.log.warn({ id, lane, reason }, 'text dropped');
@@ -112,7 +128,7 @@ async function trySending(ctx: Context, queued: Queued): Promise<boolean> {
   if (queued.expiresAt <= ctx.clock.now()) {
     return drop('expired');
   }
-  if (attempts === 1 && !(await isWithinLimit(ctx, queued))) {
+  if (isOverLimit) {
     return drop('daily limit');
   }
   try {
