@@ -12,6 +12,8 @@ import { checkTransport, readCertificate, refusePlainRequests } from './transpor
 
 /** How long requests under way may take to finish once the server is told to stop. */
 const DRAIN_MS = 10_000;
+/** After a restart, every phone that held a poll connects again at once. */
+const BACKLOG = 4096;
 
 export interface RunningServer {
   app: App;
@@ -68,7 +70,7 @@ export async function startServer(
 
 async function listen({ http }: App, { host, port, tls }: Config): Promise<string> {
   await http.ready();
-  await http.listen({ host, port }).catch((cause: Error) => {
+  await http.listen({ host, port, backlog: BACKLOG }).catch((cause: Error) => {
     throw new OperatorError(`Cannot listen (${cause.message}). Set another PORT or HOST.`, {
       cause,
     });
