@@ -26,6 +26,8 @@ test('acceptance 1: a new phone signs in as Public, and Home shows SOS and no co
   await expectAccessible(page);
   await signInThroughScreens(page, world, '098765 43210');
   await expect(field(page, 'Your name')).toBeVisible();
+  await button(page, 'SOS').click();
+  await button(page, 'Back').click();
   await screenshot(page, 'profile-setup');
   await expectAccessible(page);
   await introduce(page, 'Meera Nair', 'Public');

@@ -1,5 +1,5 @@
 import { MINUTE, after } from '@school-safety/core/common';
-import { encodeRoute } from '@school-safety/core/geo';
+import { encodeRoute, mapLinkOf } from '@school-safety/core/geo';
 import { journeysApi } from '@school-safety/core/journeys';
 import { addContact, newPlace, northOf } from '@school-safety/server/testing/safety';
 import {
@@ -139,4 +139,18 @@ test("one person's unsafe spot shows on another's map and warns of their route",
   await tapMap(page, 170, 25);
   await expect(shown(page, '1 unsafe spot reported near this route')).toBeVisible();
   await screenshot(page, 'journey-risk');
+});
+
+test('a destination can be pasted, with no tap on the map', async ({ world, openApp }) => {
+  const here = newPlace();
+  const page = await openApp(await world.signIn(), { geolocation: geolocationAt(here) });
+  await openTab(page, 'Journey');
+  await button(page, 'Pin by coordinates').click();
+  await field(page, 'Coordinates or map link').fill('The station');
+  await button(page, 'Drop the pin').click();
+  await expect(shown(page, 'No coordinates found')).toBeVisible();
+  await field(page, 'Coordinates or map link').fill(mapLinkOf({ ...here, lat: here.lat + 0.05 }));
+  await button(page, 'Drop the pin').click();
+  await expect(pin(page, 'Destination')).toBeVisible();
+  await expect(button(page, 'Start journey')).toBeEnabled();
 });

@@ -71,13 +71,15 @@ export async function screenshot(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: `${folder}/${name}.png` });
 }
 
-export async function expectAccessible(page: Page): Promise<void> {
+async function accessibilityFaults(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa'])
     // On a phone, scrolling needs no keyboard focus.
     .disableRules(['scrollable-region-focusable'])
     .analyze();
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`))).toEqual(
-    [],
-  );
+  return violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
 }
+
+/** Looks again after a fault, since a passing toast may lie over part of a control. */
+export const expectAccessible = (page: Page): Promise<void> =>
+  expect.poll(() => accessibilityFaults(page), { intervals: [2000] }).toEqual([]);

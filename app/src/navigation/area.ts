@@ -2,6 +2,7 @@ import type { Role } from '@school-safety/core/common';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentType } from 'react';
 import type { TextKey } from '../i18n';
+import type { Tone } from '../themes';
 import type { RouteName, Routes, ScreenProps } from '../types/navigation';
 
 export interface ForRoles {
@@ -21,12 +22,14 @@ export interface Shortcut extends ForRoles {
   route: PlainRoute;
   label: TextKey;
   icon: LucideIcon;
+  /** Of its icon; green when left out. */
+  tone?: Tone;
   group: (typeof SHORTCUT_GROUPS)[number];
   onHomeFor?: readonly Role[];
 }
 
 export interface HomeSection extends ForRoles {
-  /** Lower comes first. The SOS button is at 30 and the shortcuts at 60. */
+  /** Lower comes first. The SOS button is at 30 and the shortcuts at 42. */
   order: number;
   component: ComponentType;
 }

@@ -8,11 +8,15 @@ export const sizes = {
   control: 52,
   icon: 22,
   smallIcon: 16,
+  titleBar: 56,
   /** The widest that content gets on a tablet. */
   content: 640,
   /** How far the SOS button rises above the tab bar. */
   tabBarRise: 28,
 } as const;
+
+/** Headers never scroll away, so their text grows less than the page's. */
+export const HEADER_TEXT_SCALE = 1.4;
 
 // A phone falls back to its own Noto fonts for Devanagari and Bengali.
 const fontFamily = Platform.OS === 'web' ? 'Noto Sans, Noto Sans Bengali, sans-serif' : 'Noto Sans';

@@ -7,6 +7,23 @@ export const longitude = z.number('required').min(-180, 'invalid').max(180, 'inv
 export const point = z.object({ lat: latitude, lng: longitude }, 'required');
 export type Point = z.infer<typeof point>;
 
+// In a link to a place, "!3d…!4d…" is the place and "@…" only the middle of the view.
+const PLACE_IN_LINK = /!3d(-?\d{1,3}\.\d+)!4d(-?\d{1,3}\.\d+)/;
+const PAIR = /(?<![\d.])(-?\d{1,3}\.\d+)(?:,|%2C|\s)\s*(-?\d{1,3}\.\d+)/i;
+
+/** Decimal coordinates as people paste them, bare or in a map link. */
+export const typedPoint = z
+  .string()
+  .max(2000, 'no_coordinates')
+  .transform((text, context) => {
+    const [, lat, lng] = PLACE_IN_LINK.exec(text) ?? PAIR.exec(text) ?? [];
+    const { data } = point.safeParse({ lat: Number(lat), lng: Number(lng) });
+    if (!data) {
+      context.addIssue('no_coordinates');
+    }
+    return data ?? z.NEVER;
+  });
+
 /** A position, with its error in metres and the time at which the phone measured it. */
 export const fix = point.extend({ accuracy: z.number().min(0).max(1e7), at: instant });
 export type Fix = z.infer<typeof fix>;

@@ -31,8 +31,13 @@ export function ProfileSummary() {
         {name}
       </Text>
       <Text muted centered>
-        {staff ? `${formatPhone(phone)} · ${staff.schoolName}` : formatPhone(phone)}
+        {formatPhone(phone)}
       </Text>
+      {staff && (
+        <Text muted centered>
+          {staff.schoolName}
+        </Text>
+      )}
       <Row wrap style={styles.roles}>
         {roles.map(role => (
           <Badge key={role} tone="good" label={t(`common:roles.${role}`)} />

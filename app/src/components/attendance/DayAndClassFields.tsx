@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { MomentField, Row, Select, Stack, type Option } from '..';
 
 interface DayAndClassFieldsProps {
@@ -45,4 +45,6 @@ export function DayAndClassFields({
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 140 } });
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexBasis: 140 * PixelRatio.getFontScale() },
+});

@@ -25,6 +25,7 @@ export function RollRow({ row, present, onAnswer, onOpen }: RollRowProps) {
   const { t } = useTranslation('attendance');
   const { colors, tones } = useTheme();
   const largeText = useLargeText();
+  const times = !onAnswer && <InOutTimes day={row} alignEnd={!largeText} />;
   return (
     <Row testID="roll-row">
       <Touchable accessibilityHint={t('exception.mark')} onPress={onOpen} style={styles.student}>
@@ -34,6 +35,7 @@ export function RollRow({ row, present, onAnswer, onOpen }: RollRowProps) {
           <Text variant="caption" tone={STATUS_TONES[row.status]}>
             {t(`status.${row.status}`)}
           </Text>
+          {largeText && times}
         </Stack>
       </Touchable>
       {onAnswer ? (
@@ -60,9 +62,7 @@ export function RollRow({ row, present, onAnswer, onOpen }: RollRowProps) {
           })}
         </Row>
       ) : (
-        <Stack style={styles.times}>
-          <InOutTimes day={row} />
-        </Stack>
+        !largeText && times
       )}
     </Row>
   );
@@ -83,5 +83,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  times: { width: 2 * sizes.touch + spacing.sm, alignItems: 'center' },
 });

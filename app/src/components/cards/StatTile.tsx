@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet } from 'react-native';
+import { useLargeText } from '../../hooks/useLargeText';
 import { spacing, useTheme, type Tone } from '../../themes';
 import { Row } from '../layout/Stack';
 import { Text } from '../text/Text';
@@ -16,9 +17,14 @@ interface StatTileProps {
 /** One figure. Tiles share a wrapping `Row`. */
 export function StatTile({ label, value, tone = 'info', icon: Icon, onPress }: StatTileProps) {
   const { tones } = useTheme();
+  const flexBasis = useLargeText() ? '45%' : '30%';
   return (
-    <Card onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={styles.tile}>
-      <Row style={styles.figure}>
+    <Card
+      onPress={onPress}
+      accessibilityLabel={`${label}: ${value}`}
+      style={[styles.tile, { flexBasis }]}
+    >
+      <Row wrap gap="none" style={styles.figure}>
         <Text variant="title" tone={tone}>
           {value}
         </Text>
@@ -32,6 +38,6 @@ export function StatTile({ label, value, tone = 'info', icon: Icon, onPress }: S
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 96, alignSelf: 'stretch', padding: spacing.md, gap: 0 },
+  tile: { flexGrow: 1, alignSelf: 'stretch', padding: spacing.md, gap: 0 },
   figure: { justifyContent: 'space-between' },
 });

@@ -13,6 +13,7 @@ import { TONE_ICONS } from './Banner';
 // A sheet covers the whole app, so each brings a host and only the newest draws.
 const hosts = observable<string[]>([]);
 
+/** Toasts hang below the title bar, which leaves Back and its other buttons within reach. */
 export function ToastHost() {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
@@ -28,7 +29,7 @@ export function ToastHost() {
     return null;
   }
   return (
-    <View style={[styles.host, { top }]}>
+    <View style={[styles.host, { top: top + sizes.titleBar }]}>
       {shown.map(({ id, title, body, tone = 'info', onPress }) => (
         <View
           key={id}

@@ -3,9 +3,11 @@ import { Bell } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe, useOnline, useTimeFormat, useToday } from '../../hooks';
-import { spacing, useTheme } from '../../themes';
+import { HEADER_TEXT_SCALE, spacing, useTheme } from '../../themes';
 import { Avatar, IconButton, Row, Stack, Text, Touchable } from '..';
 import { MessagesButton } from '../messages/MessagesButton';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: HEADER_TEXT_SCALE };
 
 export function GreetingBar() {
   const { t } = useTranslation(['common', 'account']);
@@ -25,10 +27,10 @@ export function GreetingBar() {
         <Avatar name={name} photoUrl={photoUrl} status={online ? 'good' : 'neutral'} />
       </Touchable>
       <Stack grow gap="none">
-        <Text variant="heading" role="heading" numberOfLines={1}>
+        <Text variant="heading" role="heading" {...ONE_LINE}>
           {name}
         </Text>
-        <Text variant="caption" muted numberOfLines={1}>
+        <Text variant="caption" muted {...ONE_LINE}>
           {staff ? `${today} · ${staff.schoolName}` : today}
         </Text>
       </Stack>

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLargeText, useMe } from '../../hooks';
 import { translate } from '../../i18n';
+import type { Shortcut } from '../../navigation/area';
 import { shortcutsFor } from '../../navigation/registry';
 import { tabsFor } from '../../navigation/tabs';
 import { spacing } from '../../themes';
 import { Card, IconDisc, ListRow, Row, SectionHeading, Text } from '..';
 
-const MORE = { route: 'More', label: 'tabs.More', icon: LayoutGrid } as const;
+const MORE: Omit<Shortcut, 'group'> = { route: 'More', label: 'tabs.More', icon: LayoutGrid };
 
 export function ShortcutGrid() {
   const { t } = useTranslation('account');
@@ -29,8 +30,13 @@ export function ShortcutGrid() {
   if (tiles.length < 3) {
     return (
       <Card rows>
-        {tiles.map(({ route, label, icon }) => (
-          <ListRow key={label} icon={icon} title={translate(label)} onPress={open(route)} />
+        {tiles.map(({ route, label, icon, tone }) => (
+          <ListRow
+            key={label}
+            leading={<IconDisc icon={icon} tone={tone} />}
+            title={translate(label)}
+            onPress={open(route)}
+          />
         ))}
       </Card>
     );
@@ -39,13 +45,13 @@ export function ShortcutGrid() {
     <>
       <SectionHeading title={t('home.shortcuts')} />
       <Row wrap>
-        {tiles.map(({ route, label, icon }) => (
+        {tiles.map(({ route, label, icon, tone }) => (
           <Card
             key={label}
             onPress={open(route)}
             style={[styles.tile, wide ? styles.half : styles.third]}
           >
-            <IconDisc icon={icon} />
+            <IconDisc icon={icon} tone={tone} />
             <Text variant="caption" centered>
               {translate(label)}
             </Text>
@@ -57,7 +63,7 @@ export function ShortcutGrid() {
 }
 
 const styles = StyleSheet.create({
-  third: { flexBasis: '30%', maxWidth: '32%' },
+  third: { flexBasis: '30%', maxWidth: '32.5%' },
   half: { flexBasis: '45%', maxWidth: '49%' },
   tile: {
     flexGrow: 1,

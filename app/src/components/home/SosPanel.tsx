@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../../hooks';
 import { radius, spacing, useTheme } from '../../themes';
 import { Card, EmergencyCallButton, Row, Stack, Text, Touchable } from '..';
 
@@ -8,9 +9,11 @@ export function SosPanel() {
   const { t } = useTranslation(['account', 'common']);
   const navigation = useNavigation();
   const { solid, onSolid, tint } = useTheme().tones.danger;
+  const stacked = useLargeText();
+  const Layout = stacked ? Stack : Row;
   return (
     <Card>
-      <Row gap="lg">
+      <Layout gap="lg">
         <Touchable
           aria-label={t('home.sos')}
           onPress={() => navigation.navigate('Sos')}
@@ -22,7 +25,7 @@ export function SosPanel() {
             </Text>
           </View>
         </Touchable>
-        <Stack grow gap="sm">
+        <Stack grow={!stacked} gap="sm">
           <View>
             <Text variant="heading">{t('home.sosTitle')}</Text>
             <Text variant="caption" muted>
@@ -33,13 +36,13 @@ export function SosPanel() {
             <EmergencyCallButton compact />
           </Row>
         </Stack>
-      </Row>
+      </Layout>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  halo: { padding: spacing.sm, borderRadius: radius.pill },
+  halo: { alignSelf: 'center', padding: spacing.sm, borderRadius: radius.pill },
   button: {
     width: 100,
     height: 100,

@@ -1,22 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import { Undo2 } from 'lucide-react-native';
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTimeFormat } from '../../hooks';
+import { useTimeFormat, useToday } from '../../hooks';
 import { useJourneyPlan } from '../../hooks/useJourneyPlan';
 import { describeError } from '../../services/api';
-import { Banner, Button, IconButton, MomentField, MultiChips, Row, Stack, Text } from '..';
+import { Banner, Button, IconButton, MomentField, MultiChips, Page, Row, Stack, Text } from '..';
 import { LocationOffBanner } from '../map/LocationOffBanner';
 import { RouteMap } from './RouteMap';
 
-export function JourneyPlanner() {
-  const { t } = useTranslation('safety');
+/** The whole page, so that Start stays in view. Its children go above the map. */
+export function JourneyPlanner({ children }: PropsWithChildren) {
+  const { t } = useTranslation(['safety', 'common']);
   const navigation = useNavigation();
   const format = useTimeFormat();
   const plan = useJourneyPlan();
   const { here, roughStart, destination, waypoints, contacts } = plan;
+  const arrivesToday = useToday() === format.dayOf(plan.arrival);
   const step = !here ? 'locating' : destination ? 'addWaypoints' : 'dropPin';
   return (
-    <>
+    <Page
+      title={t('common:tabs.Journey')}
+      footer={
+        <>
+          {!!plan.error && <Banner tone="danger" message={describeError(plan.error)} />}
+          <Button
+            label={t('journey.start')}
+            disabled={!plan.route}
+            busy={plan.starting}
+            onPress={plan.start}
+          />
+        </>
+      }
+    >
+      {children}
       <LocationOffBanner message={t('journey.locationOff')} />
       <RouteMap
         focus={roughStart ? [roughStart] : []}
@@ -41,7 +58,7 @@ export function JourneyPlanner() {
       <MomentField
         mode="time"
         label={t('journey.arrival')}
-        hint={format.dayAndTime(plan.arrival)}
+        hint={arrivesToday ? undefined : format.dayAndTime(plan.arrival)}
         value={plan.time}
         onChange={plan.setTime}
       />
@@ -62,13 +79,6 @@ export function JourneyPlanner() {
       <Text variant="caption" muted>
         {t('journey.promise')}
       </Text>
-      {!!plan.error && <Banner tone="danger" message={describeError(plan.error)} />}
-      <Button
-        label={t('journey.start')}
-        disabled={!plan.route}
-        busy={plan.starting}
-        onPress={plan.start}
-      />
-    </>
+    </Page>
   );
 }

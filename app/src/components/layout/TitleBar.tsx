@@ -3,7 +3,7 @@ import { ArrowLeft } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../themes';
+import { HEADER_TEXT_SCALE, sizes, spacing } from '../../themes';
 import { IconButton } from '../buttons/IconButton';
 import { Text } from '../text/Text';
 
@@ -31,12 +31,17 @@ export function TitleBar({
       {goBack && <IconButton icon={ArrowLeft} label={t('back')} onPress={goBack} />}
       <View style={[styles.titles, !goBack && styles.inset]}>
         {!!title && (
-          <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
+          <Text
+            variant={isTab ? 'title' : 'heading'}
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={HEADER_TEXT_SCALE}
+          >
             {title}
           </Text>
         )}
         {!!subtitle && (
-          <Text variant="caption" muted numberOfLines={1}>
+          <Text variant="caption" muted numberOfLines={1} maxFontSizeMultiplier={HEADER_TEXT_SCALE}>
             {subtitle}
           </Text>
         )}
@@ -47,7 +52,12 @@ export function TitleBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
+  bar: {
+    minHeight: sizes.titleBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.xs,
+  },
   titles: { flex: 1, paddingRight: spacing.sm },
   inset: { paddingLeft: spacing.md },
 });

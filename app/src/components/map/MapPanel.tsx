@@ -1,9 +1,13 @@
 import { boundsAround, isInside, type Bounds, type Point } from '@school-safety/core/geo';
+import { MapPinPlus } from 'lucide-react-native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radius, useTheme } from '../../themes';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { radius, spacing, useTheme } from '../../themes';
+import { IconButton } from '..';
 import { MapCanvas } from './MapCanvas';
 import type { MapCanvasProps } from './map-props';
+import { TypedPinSheet } from './TypedPinSheet';
 
 const INDIA: Bounds = { south: 7, west: 68, north: 36, east: 97 };
 
@@ -21,7 +25,10 @@ export function MapPanel({
   onAreaChange,
   ...canvas
 }: MapPanelProps) {
+  const { t } = useTranslation('safety');
   const { colors } = useTheme();
+  const height = Math.max(220, useWindowDimensions().height / 3);
+  const [typing, setTyping] = useState(false);
   const frameOfFocus = () => (focus.length > 0 ? boundsAround(focus, margin) : INDIA);
   const [frame, setFrame] = useState(frameOfFocus);
   const inView = useRef(frame);
@@ -35,7 +42,7 @@ export function MapPanel({
   useEffect(() => keepInView(), [focusKey]);
 
   return (
-    <View style={[styles.panel, { backgroundColor: colors.input }]}>
+    <View style={[styles.panel, { height, backgroundColor: colors.input }]}>
       <MapCanvas
         {...canvas}
         frame={frame}
@@ -45,10 +52,31 @@ export function MapPanel({
           onAreaChange?.(area);
         }}
       />
+      {canvas.onPress && (
+        <View style={[styles.corner, { backgroundColor: colors.card, borderColor: colors.line }]}>
+          <IconButton icon={MapPinPlus} label={t('map.typePin')} onPress={() => setTyping(true)} />
+        </View>
+      )}
+      {typing && (
+        <TypedPinSheet
+          onPin={place => {
+            canvas.onPress?.(place);
+            setFrame(boundsAround([...focus, place], margin));
+          }}
+          onClose={() => setTyping(false)}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { height: 220, borderRadius: radius.card, overflow: 'hidden' },
+  panel: { borderRadius: radius.card, overflow: 'hidden' },
+  corner: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radius.pill,
+  },
 });

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Thread } from '@school-safety/core/messages';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useTimeFormat, useToday } from '../../hooks';
-import { Card, Row, Stack, Text } from '..';
+import { Avatar, Card, Row, Stack, Text } from '..';
 import { headingOf } from './thread-words';
 import { UnreadCount } from './UnreadCount';
 
@@ -19,18 +20,28 @@ export function ThreadCard({ thread }: { thread: Thread }) {
       accessibilityLabel={[title, subtitle, t('messages.unread', { unread }), lastText].join(', ')}
       onPress={() => navigation.navigate('Thread', { threadId })}
     >
-      <Row>
+      <Row gap="md">
+        <Avatar name={title} />
         <Stack grow gap="none">
-          <Text variant="strong">{title}</Text>
+          <Row wrap style={styles.apart}>
+            <Text variant="strong">{title}</Text>
+            <Text variant="badge" muted>
+              {when}
+            </Text>
+          </Row>
           <Text variant="caption" muted>
-            {`${subtitle} · ${when}`}
+            {subtitle}
           </Text>
-          <Text muted={unread === 0} numberOfLines={1}>
-            {lastText}
-          </Text>
+          <Row style={styles.apart}>
+            <Text muted={unread === 0} numberOfLines={1}>
+              {lastText}
+            </Text>
+            <UnreadCount count={unread} />
+          </Row>
         </Stack>
-        <UnreadCount count={unread} />
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ apart: { justifyContent: 'space-between', rowGap: 0 } });

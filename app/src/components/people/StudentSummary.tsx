@@ -1,6 +1,7 @@
 import { formatPhone } from '@school-safety/core/common';
 import type { Student } from '@school-safety/core/students';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Avatar, Banner, Card, Row, Stack, Text } from '..';
 import { useTimeFormat } from '../../hooks';
 import { useClassOptions } from '../../hooks/useClassOptions';
@@ -33,7 +34,7 @@ export function StudentSummary({ student }: { student: Student }) {
         {facts
           .filter(([, value]) => value)
           .map(([label, value]) => (
-            <Row key={label} wrap>
+            <Row key={label} wrap style={styles.fact}>
               <Text muted>{label}</Text>
               <Text variant="strong">{value}</Text>
             </Row>
@@ -57,3 +58,5 @@ export function StudentSummary({ student }: { student: Student }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ fact: { justifyContent: 'space-between', rowGap: 0 } });

@@ -3,7 +3,7 @@ import { Plus, type LucideIcon } from 'lucide-react-native';
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetSchoolQuery } from '../../services/schools/schools-api';
-import { Button, Card, EmptyState, ListRow, Page, QueryView } from '..';
+import { Button, Card, EmptyState, ListRow, Page, QueryView, Text } from '..';
 
 export interface EditorProps<Item> {
   school: School;
@@ -50,17 +50,22 @@ export function SchoolListPage<K extends Kind>({
         empty={<EmptyState icon={icon} title={t('noneYet')} message={t(`${texts}.about`)} />}
       >
         {school => (
-          <Card rows>
-            {school[kind].map(item => (
-              <ListRow
-                key={item.id}
-                icon={icon}
-                title={item.name}
-                subtitle={describe(item, school)}
-                onPress={() => setEditing({ item })}
-              />
-            ))}
-          </Card>
+          <>
+            <Card rows>
+              {school[kind].map(item => (
+                <ListRow
+                  key={item.id}
+                  icon={icon}
+                  title={item.name}
+                  subtitle={describe(item, school)}
+                  onPress={() => setEditing({ item })}
+                />
+              ))}
+            </Card>
+            <Text variant="caption" muted>
+              {t(`${texts}.about`)}
+            </Text>
+          </>
         )}
       </QueryView>
       {editing && query.data && (

@@ -1,7 +1,7 @@
 import { formatPhone } from '@school-safety/core/common';
 import type { Volunteer } from '@school-safety/core/volunteers';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Row, Stack, Text } from '..';
+import { Avatar, Button, Card, ListRow, Row, Stack } from '..';
 import { STATUS_TONES, StatusBadge } from './StatusBadge';
 
 export type Decision = 'verify' | 'refuse' | 'revoke';
@@ -24,26 +24,23 @@ export function VolunteerCard({
   const { t } = useTranslation('safety');
   return (
     <Card tone={STATUS_TONES[status]}>
-      <Stack gap="sm">
-        <Text variant="strong">{name}</Text>
-        <Row wrap>
-          <StatusBadge status={status} />
-          <Text variant="caption" muted>
-            {formatPhone(phone)}
-          </Text>
-        </Row>
-        <Row wrap>
-          {DECISIONS[status].map(decision => (
+      <ListRow
+        leading={<Avatar name={name} />}
+        title={name ?? formatPhone(phone)}
+        subtitle={formatPhone(phone)}
+        trailing={<StatusBadge status={status} />}
+      />
+      <Row>
+        {DECISIONS[status].map(decision => (
+          <Stack grow key={decision}>
             <Button
-              key={decision}
-              compact
               variant={decision === 'verify' ? 'primary' : 'secondary'}
               label={t(`volunteers.${decision}.action`)}
               onPress={() => onDecide(decision)}
             />
-          ))}
-        </Row>
-      </Stack>
+          </Stack>
+        ))}
+      </Row>
     </Card>
   );
 }

@@ -31,6 +31,6 @@ export const accountArea: Area = {
     { order: 15, component: NotificationsOffBanner },
     { order: 16, component: PendingDeletionBanner },
     { order: 30, component: SosPanel },
-    { order: 60, component: ShortcutGrid },
+    { order: 42, component: ShortcutGrid },
   ],
 };

@@ -11,7 +11,7 @@ import {
 import { AlertSendingTask } from '../../components/alerts/AlertSendingTask';
 import { LocationSharingTask } from '../../components/alerts/LocationSharingTask';
 import { OpenAlertsSection } from '../../components/alerts/OpenAlertsSection';
-import { ContactsSection } from '../../components/contacts/ContactsSection';
+import { SafetyTools } from '../../components/home/SafetyTools';
 import { JourneysSection } from '../../components/journeys/JourneyCard';
 import { JourneyCheckTask } from '../../components/journeys/JourneyCheck';
 import { MessagesScreen } from '../../screens/messages/MessagesScreen';
@@ -65,6 +65,7 @@ export const safetyArea: Area = {
       route: 'Panic',
       label: 'safety:alert.kinds.panic',
       icon: Siren,
+      tone: 'danger',
       group: 'safety',
       roles: AT_SCHOOL,
       onHomeFor: AT_SCHOOL,
@@ -105,7 +106,7 @@ export const safetyArea: Area = {
   homeSections: [
     { order: 10, component: OpenAlertsSection },
     { order: 15, component: JourneysSection },
-    { order: 45, component: ContactsSection },
+    { order: 45, component: SafetyTools },
   ],
   backgroundTasks: [AlertSendingTask, LocationSharingTask, JourneyCheckTask],
 };

@@ -1,4 +1,4 @@
-import { School } from 'lucide-react-native';
+import { SlidersHorizontal } from 'lucide-react-native';
 import { BatchesScreen } from '../../screens/setup/BatchesScreen';
 import { ClassesScreen } from '../../screens/setup/ClassesScreen';
 import { CreateSchoolScreen } from '../../screens/setup/CreateSchoolScreen';
@@ -35,7 +35,7 @@ export const setupArea: Area = {
     {
       route: 'SchoolSetup',
       label: 'setup:title',
-      icon: School,
+      icon: SlidersHorizontal,
       group: 'office',
       roles: ['admin'],
       onHomeFor: ['admin'],

@@ -1,7 +1,8 @@
 import { ShieldCheck } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmergencyCallButton, EmptyState, Page } from '../../components';
+import { Button, Card, EmptyState, Page } from '../../components';
 import { PermissionRow } from '../../components/account/PermissionRow';
+import { SosButton } from '../../components/buttons/SosButton';
 import { useAppDispatch } from '../../redux/hooks';
 import { preferencesChanged } from '../../redux/preferences-slice';
 
@@ -10,6 +11,7 @@ export function PermissionsScreen() {
   const dispatch = useAppDispatch();
   return (
     <Page
+      actions={<SosButton />}
       footer={
         <Button
           label={t('common:continue')}
@@ -27,7 +29,6 @@ export function PermissionsScreen() {
         <PermissionRow name="notifications" />
         <PermissionRow name="location" />
       </Card>
-      <EmergencyCallButton compact />
     </Page>
   );
 }

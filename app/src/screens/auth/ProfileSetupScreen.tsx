@@ -14,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Card,
-  EmergencyCallButton,
   Field,
   FormText,
   IconButton,
@@ -24,6 +23,7 @@ import {
   SubmitButton,
   useBinding,
 } from '../../components';
+import { SosButton } from '../../components/buttons/SosButton';
 import { useMe, useSchemaForm } from '../../hooks';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch } from '../../redux/hooks';
@@ -68,7 +68,7 @@ export function ProfileSetupScreen() {
       title={t('profile.title')}
       actions={
         <>
-          <EmergencyCallButton compact />
+          <SosButton />
           <IconButton
             icon={LogOut}
             label={t('settings.signOut')}

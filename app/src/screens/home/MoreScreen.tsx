@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, ListRow, Page, SectionHeading, Stack } from '../../components';
+import { Card, IconDisc, ListRow, Page, SectionHeading, Stack } from '../../components';
 import { useMe } from '../../hooks';
 import { translate } from '../../i18n';
 import { SHORTCUT_GROUPS } from '../../navigation/area';
@@ -19,10 +19,10 @@ export function MoreScreen() {
           <Card rows>
             {shortcuts
               .filter(entry => entry.group === group)
-              .map(({ route, label, icon }) => (
+              .map(({ route, label, icon, tone }) => (
                 <ListRow
                   key={label}
-                  icon={icon}
+                  leading={<IconDisc icon={icon} tone={tone} />}
                   title={translate(label)}
                   onPress={() => navigation.dispatch(CommonActions.navigate(route))}
                 />

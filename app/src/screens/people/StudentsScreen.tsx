@@ -42,11 +42,7 @@ export function StudentsScreen({ navigation, route }: ScreenProps<'Students'>) {
   }
 
   return (
-    <Page
-      title={t('students.title')}
-      body="fixed"
-      actions={isAdmin && <IconButton filled {...add} />}
-    >
+    <Page title={t('students.title')} body="fixed" actions={isAdmin && <IconButton {...add} />}>
       <SearchField label={t('students.search')} value={typed} onChangeText={setTyped} />
       <Row>
         <Stack grow>

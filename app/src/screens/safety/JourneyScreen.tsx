@@ -8,26 +8,34 @@ import { useJourneysQuery } from '../../services/safety/journeys-api';
 import type { ScreenProps } from '../../types/navigation';
 
 function OwnJourney() {
+  const { t } = useTranslation();
   const query = useJourneysQuery();
   const own = query.data?.journeys.find(({ mine }) => mine);
-  return (
+  // An SOS that a journey has just become must not hide behind the next plan.
+  const underWay = (
     <>
-      {/* An SOS that a journey has just become must not hide behind the next plan. */}
       <OpenAlertsSection />
       <JourneysSection sharedOnly />
-      <QueryView query={query}>
-        {() => (own ? <JourneyProgress journeyId={own.id} /> : <JourneyPlanner />)}
-      </QueryView>
     </>
+  );
+  return query.data && !own ? (
+    <JourneyPlanner>{underWay}</JourneyPlanner>
+  ) : (
+    <Page title={t('tabs.Journey')}>
+      {underWay}
+      <QueryView query={query}>{() => own && <JourneyProgress journeyId={own.id} />}</QueryView>
+    </Page>
   );
 }
 
 export function JourneyScreen({ route }: ScreenProps<'Journey'>) {
   const { t } = useTranslation();
   const journeyId = route.params?.journeyId;
-  return (
+  return journeyId ? (
     <Page title={t('tabs.Journey')}>
-      {journeyId ? <JourneyProgress journeyId={journeyId} /> : <OwnJourney />}
+      <JourneyProgress journeyId={journeyId} />
     </Page>
+  ) : (
+    <OwnJourney />
   );
 }

@@ -1,7 +1,7 @@
-import { HeartHandshake } from 'lucide-react-native';
+import { HeartHandshake, School } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, Page, QueryView, Row, Text } from '../../components';
+import { Card, EmptyState, ListRow, Page, QueryView } from '../../components';
 import { AskSchoolSheet } from '../../components/volunteers/AskSchoolSheet';
 import { OnDuty } from '../../components/volunteers/OnDuty';
 import { STATUS_TONES, StatusBadge } from '../../components/volunteers/StatusBadge';
@@ -17,11 +17,12 @@ export function VolunteerHubScreen() {
         {own => (
           <>
             {own.status !== 'none' && (
-              <Card tone={STATUS_TONES[own.status]}>
-                <Row wrap>
-                  <Text variant="strong">{own.schoolName}</Text>
-                  <StatusBadge status={own.status} />
-                </Row>
+              <Card rows tone={STATUS_TONES[own.status]}>
+                <ListRow
+                  icon={School}
+                  title={own.schoolName ?? ''}
+                  trailing={<StatusBadge status={own.status} />}
+                />
               </Card>
             )}
             {own.status === 'verified' ? (

@@ -28,15 +28,13 @@ const WORK_ROUTES: Record<string, RouteName> = {
   absence_warning: 'Calendar',
   early_pickup_asked: 'Board',
   uncollected: 'Board',
+  face_threshold_raised: 'FaceHealth',
+  face_twins_found: 'FaceHealth',
   volunteer_applied: 'Volunteers',
   volunteer_verified: 'VolunteerHub',
   volunteer_revoked: 'VolunteerHub',
-};
-
-/** Notices about the whole school. */
-const SCHOOL_ROUTES: Record<string, RouteName> = {
-  face_threshold_raised: 'FaceHealth',
-  face_twins_found: 'FaceHealth',
+  deletion_requested: 'Settings',
+  contact_erased: 'Contacts',
 };
 
 type Target = [route: RouteName, params: object];
@@ -48,9 +46,6 @@ export function targetOf({
   journeyId,
   studentId,
 }: NoticeData): Target | null {
-  if (kind.startsWith('volunteer_')) {
-    return [kind === 'volunteer_applied' ? 'Volunteers' : 'VolunteerHub', {}];
-  }
   if (alertId) {
     return ['Alert', { alertId }];
   }
@@ -63,10 +58,6 @@ export function targetOf({
   const workRoute = WORK_ROUTES[kind];
   if (workRoute) {
     return [workRoute, {}];
-  }
-  const schoolRoute = SCHOOL_ROUTES[kind];
-  if (schoolRoute) {
-    return [schoolRoute, {}];
   }
   const { [kind]: route = 'ChildView' } = STUDENT_ROUTES;
   return studentId && route ? [route, { studentId }] : null;
