@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { useAppliedLanguage } from '../hooks/useLanguage';
 import { useAppDispatch, useAppSelector } from '../redux/hooks';
+import { endLeftSessions } from '../services/auth/left-sessions';
 import { hideSplash } from '../services/device/splash';
 import { refetchOnReturn } from '../services/network/refetch-on-return';
 import { useTheme } from '../themes';
@@ -24,6 +25,7 @@ export function RootNavigator() {
   );
   useAppliedLanguage();
   useEffect(() => refetchOnReturn(dispatch), [dispatch]);
+  useEffect(endLeftSessions, []);
 
   return (
     <>

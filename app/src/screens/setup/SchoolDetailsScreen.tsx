@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { schoolsApi, type School } from '@school-safety/core/schools';
 import { Globe, MessageSquare, Timer } from 'lucide-react-native';
 import moment from 'moment-timezone';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FormMultiChips,
@@ -21,13 +22,17 @@ import { useGetSchoolQuery, useUpdateSchoolMutation } from '../../services/schoo
 const SATURDAY = 6;
 const SATURDAYS = [1, 2, 3, 4, 5] as const;
 
+/** America/New_York as "New York (GMT-05:00)". */
+const zoneLabel = (zone: string) =>
+  `${zone.replace(/.*\//, '').replaceAll('_', ' ')} (GMT${moment.tz(zone).format('Z')})`;
+
 const zoneOptions = (current: string) =>
   [
     ...new Set([
       current,
       ...moment.tz.countries().flatMap(code => moment.tz.zonesForCountry(code)),
     ]),
-  ].map(value => ({ value, label: value }));
+  ].map(value => ({ value, label: zoneLabel(value) }));
 
 export function SchoolDetailsScreen() {
   const { t } = useTranslation('setup');
@@ -43,6 +48,7 @@ export function SchoolDetailsScreen() {
 
 function DetailsForm({ school }: { school: School }) {
   const { t } = useTranslation(['setup', 'common']);
+  const zones = useMemo(() => zoneOptions(school.timeZone), [school.timeZone]);
   const navigation = useNavigation();
   const [update] = useUpdateSchoolMutation();
   const form = useSchemaForm(schoolsApi.update.body, school, async body => {
@@ -74,7 +80,7 @@ function DetailsForm({ school }: { school: School }) {
         name="timeZone"
         icon={Globe}
         label={t('school.timeZone')}
-        options={zoneOptions(school.timeZone)}
+        options={zones}
       />
       <FormSwitch
         control={control}

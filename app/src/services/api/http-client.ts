@@ -53,7 +53,7 @@ export function onSessionRefused(handler: () => void): void {
   endSession = handler;
 }
 
-async function sendAs<Answer>(
+export async function sendAs<Answer>(
   tokens: Tokens | null,
   { method, url, body }: HttpRequest,
   options?: CallOptions,
@@ -65,7 +65,7 @@ async function sendAs<Answer>(
   return (await http.request<Answer>({ method, url, data: body, headers, ...options })).data;
 }
 
-const isUnauthenticated = (error: unknown) => toFailure(error).status === 401;
+export const isUnauthenticated = (error: unknown) => toFailure(error).status === 401;
 
 async function renew(refused: Tokens | null): Promise<Tokens | null> {
   const stored = await readTokens();

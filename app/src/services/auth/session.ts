@@ -4,7 +4,8 @@ import { signedIn } from '../../redux/session-slice';
 import type { AppThunk } from '../../redux/store';
 import { callApi } from '../api';
 import { startSession } from '../api/http-client';
-import { writeTokens } from './token-vault';
+import { leaveSession } from './left-sessions';
+import { readTokens, writeTokens } from './token-vault';
 
 export const signIn =
   (body: { phone: string; code: string }): AppThunk<Promise<void>> =>
@@ -23,6 +24,10 @@ export const signOut =
     } catch (error) {
       if (everywhere) {
         throw error;
+      }
+      const tokens = await readTokens().catch(() => null);
+      if (tokens) {
+        leaveSession(tokens);
       }
     }
     await writeTokens(null);

@@ -1,3 +1,4 @@
+/* global crypto, Buffer */
 jest.unmock('./stores');
 jest.mock('react-native-mmkv', () => ({
   createMMKV: jest.fn(require('react-native-mmkv/lib/createMMKV/createMockMMKV').createMockMMKV),
