@@ -32,10 +32,10 @@ async function studentInDanger() {
 }
 
 test('nobody who was not told can read, answer or add to an alert', async () => {
-  const { school, place, owner, parent, contact, params } = await studentInDanger();
+  const { school, place, owner, contact, params } = await studentInDanger();
   const other = await world.createSchool();
   const outsiders = [
-    parent,
+    (await school.addFamily()).parent,
     other.admin,
     await school.addStaff('teacher'),
     await addVolunteer(world, other, place),
@@ -153,4 +153,24 @@ test('alerts of the same moment page without gaps or repeats', async () => {
   const second = await admin.call(api.list, { query: { limit: 2, cursor: first.nextCursor } });
   expect([...first.items, ...second.items]).toEqual(await listOf(admin));
   expect(second.items).toHaveLength(1);
+});
+
+test("a student's SOS reaches their guardians while they are listed, and no collector", async () => {
+  const [school, place] = [await world.createSchool(), newPlace()];
+  const owner = await world.signIn({ name: 'Aarav', role: 'student' });
+  const { studentId, parent, guardianshipId } = await school.addFamily({ phone: owner.phone });
+  const { person: driver } = await school.addCollector(parent, studentId);
+  await parent.takeNotices();
+  await owner.call(api.raise, { body: { kind: 'panic' } });
+  const params = { alertId: (await owner.call(api.raise, { body: place })).id };
+
+  expect(await parent.takeNotices()).toMatchObject([{ data: { kind: 'sos' } }]);
+  expect((await world.texts(parent.phone)).at(-1).text).toMatch(/^SOS: Aarav/);
+  expect(await parent.call(api.get, { params })).toMatchObject({ location: place });
+  await missing(driver.call(api.get, { params }));
+
+  await school.admin.call(guardiansApi.remove, { params: { guardianshipId } });
+  await missing(parent.call(api.get, { params }));
+  await owner.call(api.resolve, { params });
+  expect(await parent.notices()).toEqual([]);
 });

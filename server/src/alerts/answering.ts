@@ -1,4 +1,4 @@
-import { alertProblems, isSos } from '@school-safety/core/alerts';
+import { alertProblems } from '@school-safety/core/alerts';
 import { commonProblems } from '@school-safety/core/common';
 import { sql } from 'kysely';
 import { RECIPIENT_COLUMNS, recipientsById } from '../accounts/queries';
@@ -63,7 +63,7 @@ export function resolveAlert(ctx: Context, caller: Caller, alertId: string) {
 
 /** Tells those who heard of an emergency, and are still entitled to, that it is over. */
 async function callOff(work: Work, emergency: Emergency, closer: Caller): Promise<void> {
-  const { id: alertId, kind, person, schoolId } = emergency;
+  const { id: alertId, person } = emergency;
   const told = await work.db
     .selectFrom('alertRecipients')
     .innerJoin('users', 'users.id', 'alertRecipients.userId')
@@ -72,7 +72,7 @@ async function callOff(work: Work, emergency: Emergency, closer: Caller): Promis
     .where('declinedAt', 'is', null)
     .where('users.id', '!=', closer.userId)
     .execute();
-  const circle = await circleOf(work.db, person.userId, schoolId, isSos(kind));
+  const circle = await circleOf(work.db, emergency);
   const toldCircle = told.filter(one => circle.some(({ userId }) => userId === one.userId));
   const volunteers = told.filter(({ role }) => role === 'volunteer');
   const correction = { alertId, corrects: about(emergency).subject };

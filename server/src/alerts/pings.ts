@@ -47,7 +47,7 @@ export async function followAlert(
     return;
   }
   await db.updateTable('alerts').set({ located: true }).where('id', '=', alert.id).execute();
-  const circle = await circleOf(db, alert.person.userId, alert.schoolId, isSos(alert.kind));
+  const circle = await circleOf(db, alert);
   located(work, reachable(alert, circle), particularsOf(alert, fix, now), about(alert));
   const called = await db
     .selectFrom('alertRecipients')

@@ -74,6 +74,7 @@ async function createAlert(work: Work, person: Raiser, { fix, ...cry }: Cry): Pr
   const { userId, employerId } = person;
   const student = employerId ? undefined : await ownStudentRecord(work, userId);
   const schoolId = employerId ?? student?.schoolId ?? null;
+  const studentId = student?.id ?? null;
   if (cry.kind === 'panic' && !schoolId) {
     throw alertProblems.no_school();
   }
@@ -86,7 +87,7 @@ async function createAlert(work: Work, person: Raiser, { fix, ...cry }: Cry): Pr
       ...cry,
       userId,
       schoolId,
-      studentId: student?.id,
+      studentId,
       located,
       textsWithheld,
       createdAt: now,
@@ -97,8 +98,8 @@ async function createAlert(work: Work, person: Raiser, { fix, ...cry }: Cry): Pr
     await addPing(db, 'alertId', id, fix);
   }
 
-  const emergency = { id, kind: cry.kind, person, schoolId, textsWithheld };
-  const circle = await circleOf(db, userId, schoolId, isSos(cry.kind));
+  const emergency = { id, kind: cry.kind, person, schoolId, studentId, textsWithheld };
+  const circle = await circleOf(db, emergency);
   const particulars = particularsOf(emergency, fix, now);
   raised[cry.kind](work, reachable(emergency, circle), particulars, about(emergency));
   const volunteers =

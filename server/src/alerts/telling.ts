@@ -1,4 +1,4 @@
-import type { AlertKind, RecipientRole } from '@school-safety/core/alerts';
+import { isSos, type AlertKind, type RecipientRole } from '@school-safety/core/alerts';
 import type { Language } from '@school-safety/core/common';
 import type { Fix } from '@school-safety/core/geo';
 import { sql } from 'kysely';
@@ -22,6 +22,8 @@ export interface Emergency {
   kind: AlertKind;
   person: PersonInDanger;
   schoolId: string | null;
+  /** Set when the person is a student. */
+  studentId: string | null;
   textsWithheld: boolean;
 }
 
@@ -30,13 +32,10 @@ export interface Told extends Recipient {
   distanceMetres?: number;
 }
 
-/** The school's admins and security as they are now, and with `withContacts` the contacts too. */
-export async function circleOf(
-  db: Db,
-  userId: string,
-  schoolId: string | null,
-  withContacts: boolean,
-): Promise<Told[]> {
+/** The school's admins and security as they are now, and for an SOS the family and contacts too. */
+export async function circleOf(db: Db, emergency: Emergency): Promise<Told[]> {
+  const { kind, schoolId, studentId } = emergency;
+  const { userId } = emergency.person;
   const staff = db
     .selectFrom('staff')
     .innerJoin('users', 'users.id', 'staff.userId')
@@ -48,9 +47,21 @@ export async function circleOf(
     .innerJoin('users', 'users.id', 'trustedContacts.contactUserId')
     .select([...RECIPIENT_COLUMNS, sql<RecipientRole>`'contact'`.as('role')])
     .where('trustedContacts.userId', '=', userId);
-  const people = await (withContacts ? staff.unionAll(contacts) : staff).execute();
-  const contactIds = new Set(people.filter(one => one.role === 'contact').map(one => one.userId));
-  return people.filter(one => one.role === 'contact' || !contactIds.has(one.userId));
+  const guardians = db
+    .selectFrom('guardianships')
+    .innerJoin('users', 'users.id', 'guardianships.userId')
+    .select([...RECIPIENT_COLUMNS, sql<RecipientRole>`'guardian'`.as('role')])
+    .where('guardianships.studentId', '=', studentId)
+    .where('guardianships.kind', '=', 'guardian')
+    .where('guardianships.status', '=', 'active');
+  const people = await (
+    isSos(kind) ? staff.unionAll(contacts).unionAll(guardians) : staff
+  ).execute();
+  // Someone with several ties is told once, under the closest.
+  const closestLast = ['school', 'contact', 'guardian'].flatMap(role =>
+    people.filter(one => one.role === role),
+  );
+  return [...new Map(closestLast.map(one => [one.userId, one])).values()];
 }
 
 export async function recordTold({ db, now }: Work, alertId: string, people: Told[]) {

@@ -27,6 +27,7 @@ async function sendAbsenceNotices(work: Work, schoolId: string, timeZone: string
     .$narrowType<{ noticeDueAt: Date }>()
     .where('attendanceDays.schoolId', '=', schoolId)
     .where('noticeDueAt', '<=', now)
+    .where(row => row('noticesFrom', 'is', null).or('noticesFrom', '<=', now))
     .where(row => row.or([row('held', 'is not', true), row('attendanceDays.day', '<', today)]));
   const candidates = (await sendable.execute()).map(row => row.studentId);
   if (candidates.length === 0) {
@@ -92,7 +93,9 @@ export const holdAbsenceNotices = (
     await work.db
       .insertInto('schoolDays')
       .values({ schoolId, day, held, dueAt: work.now })
-      .onConflict(conflict => conflict.columns(['schoolId', 'day']).doUpdateSet({ held }))
+      .onConflict(conflict =>
+        conflict.columns(['schoolId', 'day']).doUpdateSet({ held, noticesFrom: null }),
+      )
       .execute();
     const action = held ? 'attendance.notices_held' : 'attendance.notices_released';
     await audit(work, { schoolId, actorId: userId, action, details: { day } });

@@ -102,6 +102,38 @@ describe('the cut-off', () => {
 });
 
 describe('the warning', () => {
+  async function nineChildren() {
+    const morning = await openMorning(world);
+    const others = await Promise.all(Array.from({ length: 8 }, () => morning.school.addStudent()));
+    return { ...morning, others };
+  }
+
+  it('still comes first when the server was down over the cut-off', async () => {
+    const { school, others, sync, scanAt, heard } = await nineChildren();
+    const queued = await school.addFamily();
+    await world.setTime('09:10');
+    expect([await heard(), await heard(queued.parent)]).toEqual([[], []]);
+    expect(await school.admin.takeNotices()).toMatchObject([
+      { body: expect.stringContaining('go out at 09:25') },
+    ]);
+    const arrived = [queued.studentId, ...others.map(({ id }) => id)];
+    await sync(...arrived.map(studentId => scanAt('07:55', { studentId })));
+    await world.setTime('09:25');
+    expect([await heard(), await heard(queued.parent)]).toEqual([['absent'], ['entered']]);
+  });
+
+  it('still comes first when a holiday is removed after the cut-off', async () => {
+    const { school, heard } = await nineChildren();
+    const body = { kind: 'holiday', name: 'Fair', ...today() };
+    const { id: entryId } = await school.admin.call(calendarApi.add, { body });
+    await world.setTime('11:00');
+    await school.admin.call(calendarApi.remove, { params: { entryId } });
+    await world.setTime('11:01');
+    expect([await heard(), await heard(school.admin)]).toEqual([[], ['absence_warning']]);
+    await school.admin.call(attendanceApi.hold, { body: { held: false } });
+    expect(await heard()).toEqual(['absent']);
+  });
+
   it('names a silent gate beforehand, and the admin holds and releases the notices', async () => {
     const { school, scan, sync, scanAt, heard } = await openMorning(world);
     const [early, stuck] = [await school.addFamily(), await school.addFamily()];
@@ -146,6 +178,17 @@ describe('the warning', () => {
 });
 
 describe('the calendar', () => {
+  it('takes a retried closure or leave note as the same one', async () => {
+    const { school, parent, studentId, heard } = await openMorning(world);
+    const close = () =>
+      school.admin.call(calendarApi.add, { body: { kind: 'closure', name: 'Rain', ...today() } });
+    expect(await close()).toEqual(await close());
+    expect(await heard()).toEqual(['school_closed']);
+    const body = { ...today(), reason: 'Fever' };
+    const note = () => parent.call(attendanceApi.sendLeaveNote, { params: { studentId }, body });
+    expect(await note()).toEqual(await note());
+  });
+
   it('marks nobody absent on a second Saturday that is off', async () => {
     const { dayOn, heard } = await openMorning(world, '2027-01-09', { saturdaysOff: [2, 4] });
     await world.setTime('10:00');

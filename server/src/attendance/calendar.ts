@@ -1,9 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
 import { setsHours, type CalendarEntry, type calendarApi } from '@school-safety/core/attendance';
 import { DONE, dayOf, type BodyOf } from '@school-safety/core/common';
 import { audit } from '../audit/record';
 import type { Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
-import { anyOf, notFound } from '../platform/sql';
+import { takeTurns, anyOf, notFound } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
 import { hasNotLeft } from '../students/queries';
 import { guardiansByStudent } from './announce';
@@ -88,9 +89,22 @@ export const addCalendarEntry = (
       throw notFound();
     }
     const hours = setsHours(body.kind) ? {} : { startTime: null, endTime: null };
+    const values = { ...body, ...hours, schoolId, classIds: classes.map(row => row.id).sort() };
+    await takeTurns(work.db, `calendar ${schoolId}`);
+    const newest = await work.db
+      .selectFrom('calendarEntries')
+      .selectAll()
+      .where('schoolId', '=', schoolId)
+      .orderBy('position', 'desc')
+      .limit(1)
+      .executeTakeFirst();
+    // A retry would text every family of a closure again.
+    if (newest && isDeepStrictEqual({ ...newest, ...values }, { ...newest })) {
+      return newest;
+    }
     const entry = await work.db
       .insertInto('calendarEntries')
-      .values({ ...body, ...hours, schoolId, classIds: classes.map(row => row.id) })
+      .values(values)
       .returningAll()
       .executeTakeFirstOrThrow();
     await follow(work, caller, entry, 'calendar.added');

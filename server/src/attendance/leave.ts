@@ -63,6 +63,13 @@ export const sendLeaveNote = (
       throw attendanceProblems.leave_in_past();
     }
     const earlier = await leaveNotesOf(db, student);
+    const retried = earlier.find(
+      ({ fromDay, toDay, reason }) =>
+        fromDay === note.fromDay && toDay === note.toDay && reason === note.reason,
+    );
+    if (retried) {
+      return retried;
+    }
     if (earlier.some(other => other.fromDay <= note.toDay && note.fromDay <= other.toDay)) {
       throw attendanceProblems.leave_overlaps();
     }

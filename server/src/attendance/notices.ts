@@ -1,7 +1,14 @@
+import { clockTimeOf, dayOf } from '@school-safety/core/common';
 import { defineNotice } from '../platform/push/define-notice';
 
 /** As dates are written in India, and alike in each language: 07/01/2027. */
 export const shortDate = (day: string): string => day.split('-').reverse().join('/');
+
+/** A queue can sync days late, and a bare time would then read as today's. */
+export function timeInText(at: Date, now: Date, timeZone: string): string {
+  const [time, day] = [clockTimeOf(at, timeZone), dayOf(at, timeZone)];
+  return day === dayOf(now, timeZone) ? time : `${time} (${shortDate(day)})`;
+}
 
 export const shortRange = ({ fromDay, toDay }: { fromDay: string; toDay: string }): string =>
   fromDay === toDay ? shortDate(fromDay) : `${shortDate(fromDay)} - ${shortDate(toDay)}`;

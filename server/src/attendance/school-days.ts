@@ -102,6 +102,14 @@ export async function settleDay(work: Work, key: SchoolDay): Promise<void> {
   if (nextCutOff && warned && !state.warned) {
     await warnAdmins(work, schoolId, watch, nextCutOff);
   }
+  // Downtime or a changed calendar can skip the warning. Gates then get its time to sync.
+  const isToday = day === dayOf(now, watch.timeZone);
+  const isSudden = isToday && !nextCutOff && (!state.warned || state.replanned) && !watch.held;
+  const mustWait = isSudden && watch.waiting > 0 && watch.fewArrived;
+  const noticesFrom = mustWait ? after(now, WARNING_LEAD) : undefined;
+  if (noticesFrom) {
+    await warnAdmins(work, schoolId, watch, noticesFrom);
+  }
   await db
     .updateTable('schoolDays')
     .set({
@@ -109,6 +117,7 @@ export async function settleDay(work: Work, key: SchoolDay): Promise<void> {
       nextCutOff,
       replanned: false,
       warned,
+      noticesFrom,
       turnout: !nextCutOff && watch.awaited > 0 ? watch.arrived / watch.awaited : null,
     })
     .where(row => row.and(key))

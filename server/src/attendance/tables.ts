@@ -62,6 +62,8 @@ export interface AttendanceTables {
     replanned: Generated<boolean>;
     warned: Generated<boolean>;
     held: Generated<boolean>;
+    /** Set when the warning came after the cut-off: the absence notices wait until then. */
+    noticesFrom: Date | null;
     /** The share of awaited students who had arrived by the cut-off. */
     turnout: number | null;
   };

@@ -1,5 +1,7 @@
-import { MINUTE, SECOND } from '@school-safety/core/common';
+import { DAY, MINUTE, SECOND } from '@school-safety/core/common';
+import { guardiansApi } from '@school-safety/core/guardians';
 import { noticesApi as api } from '@school-safety/core/notices';
+import { schoolsApi } from '@school-safety/core/schools';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { recipientsById } from '../accounts/queries';
 import { defineNotice } from '../platform/push/define-notice';
@@ -138,4 +140,50 @@ test('a text is retried after a failure, and not after a refusal', async () => {
   failure = undefined;
   await world.advance(MINUTE);
   expect(await textsTo(person)).toEqual(['News: About retried']);
+});
+
+test('a text that waits for the gateway never follows its own correction', async () => {
+  const person = await world.signIn();
+  failure = new Error('The gateway is down');
+  await tell(person, important, { subject: 'entry' }, 'the mistake');
+  await world.advance(MINUTE);
+  failure = undefined;
+  await tell(person, important, { corrects: 'entry' }, 'the correction');
+  await world.advance(5 * MINUTE);
+  expect(await textsTo(person)).toEqual(['News: About the correction']);
+});
+
+test('a text that waits for the gateway never reaches someone removed meanwhile', async () => {
+  const school = await world.createSchool();
+  const { studentId, parent, guardianshipId } = await school.addFamily();
+  failure = new Error('The gateway is down');
+  await tell(parent, important, { studentId });
+  await tell(parent, urgent, { studentId });
+  await tell(parent, urgent, {}, 'something else');
+  await world.advance(MINUTE);
+  await school.admin.call(guardiansApi.remove, { params: { guardianshipId } });
+  failure = undefined;
+  await world.advance(5 * MINUTE);
+  expect(await textsTo(parent)).toEqual(['News: About something else']);
+});
+
+test('a notice that a long outage left waiting is not texted as if it were new', async () => {
+  const person = await world.signIn();
+  await tell(person, important);
+  await world.advance(DAY);
+  expect([await textsTo(person), (await person.notices()).length]).toEqual([[], 1]);
+});
+
+test('dismissed staff keep only the notices about their own child', async () => {
+  const school = await world.createSchool();
+  const guard = await school.addStaff('security');
+  const [own, other] = [await school.addStudent(), await school.addStudent()];
+  await school.addGuardian(own.id, guard);
+  await guard.takeNotices();
+  await tell(guard, important, { schoolId: school.id, studentId: own.id }, 'their own');
+  await tell(guard, important, { schoolId: school.id, studentId: other.id }, 'another');
+  await school.admin.call(schoolsApi.dismissStaff, { params: { userId: guard.id } });
+  await world.advance(MINUTE);
+  expect(await guard.notices()).toMatchObject([{ body: 'About their own' }]);
+  expect(await textsTo(guard)).toEqual(['News: About their own']);
 });

@@ -96,11 +96,36 @@ export async function listHistory(
   return toPage(rows, limit, row => row.position, toNotice);
 }
 
+const textsWaitingFor = (db: Db, userId: string) =>
+  db
+    .deleteFrom('smsOutbox')
+    .where('phone', 'in', db.selectFrom('users').select('phone').where('id', '=', userId));
+
 /** Takes back all that a person was told of a child, with any text still waiting. */
 export async function withdrawNotices(db: Db, userId: string, studentId: string): Promise<void> {
   await db
     .deleteFrom('notices')
     .where('userId', '=', userId)
     .where(sql`data ->> 'studentId'`, '=', studentId)
+    .execute();
+  await textsWaitingFor(db, userId).where('studentId', '=', studentId).execute();
+}
+
+/** Takes back what a school told someone who has left its staff, except as a family there. */
+export async function withdrawStaffNotices(db: Db, userId: string, schoolId: string) {
+  const ownChildren = sql`(
+    select student_id::text from guardianships
+    where user_id = ${userId} and school_id = ${schoolId} and status = 'active')`;
+  const isOfAnotherChild = (studentId: string) =>
+    sql<boolean>`${sql.raw(studentId)} not in ${ownChildren}`;
+  await db
+    .deleteFrom('notices')
+    .where('userId', '=', userId)
+    .where('schoolId', '=', schoolId)
+    .where(isOfAnotherChild(`data ->> 'studentId'`))
+    .execute();
+  await textsWaitingFor(db, userId)
+    .where('schoolId', '=', schoolId)
+    .where(isOfAnotherChild('student_id::text'))
     .execute();
 }

@@ -14,6 +14,7 @@ async function textUnfetched(work: Work): Promise<boolean> {
     .innerJoin('users', 'users.id', 'notices.userId')
     .leftJoin('schools', 'schools.id', 'notices.schoolId')
     .select(['notices.id', 'notices.sms', 'notices.schoolId', 'users.phone', 'schools.routineSms'])
+    .select(['notices.subject', 'notices.data', 'notices.createdAt'])
     .where('smsDueAt', '<=', work.now)
     .orderBy('smsDueAt')
     .limit(TEXTED_AT_ONCE)
@@ -23,9 +24,9 @@ async function textUnfetched(work: Work): Promise<boolean> {
   if (due.length === 0) {
     return false;
   }
-  const texts = due.flatMap(({ id, sms, phone, schoolId, routineSms }) =>
+  const texts = due.flatMap(({ id, sms, data, routineSms, ...delivery }) =>
     sms && (sms.lane !== 'routine' || routineSms !== false)
-      ? [{ ...sms, noticeId: id, phone, schoolId }]
+      ? [{ ...sms, ...delivery, noticeId: id, studentId: data.studentId }]
       : [],
   );
   await queueTexts(work, texts);

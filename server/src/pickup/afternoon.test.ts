@@ -3,6 +3,7 @@ import { alertsApi } from '@school-safety/core/alerts';
 import { attendanceApi } from '@school-safety/core/attendance';
 import { MINUTE } from '@school-safety/core/common';
 import { NO_BATCH, pickupApi } from '@school-safety/core/pickup';
+import { studentsApi } from '@school-safety/core/students';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { openAfternoon } from '../testing/pickup';
 import { createWorld, type World } from '../testing/world';
@@ -200,4 +201,17 @@ test('the uncollected are listed, their guardians reminded, and then the admin a
   await day.approve(await day.check(await day.qrOf()));
   const open = await admin.call(alertsApi.list, { query: { show: 'open' } });
   expect(open.items).toMatchObject([{ kind: 'uncollected' }]);
+});
+
+test('an uncollected alert closes when the child leaves in any other way', async () => {
+  const { school, studentId, release, scan } = await openAfternoon(world);
+  const open = async () =>
+    (await school.admin.call(alertsApi.list, { query: {} })).items.map(alert => alert.kind);
+  await release();
+  await world.setTime('14:30');
+  await world.setTime('14:45');
+  expect(await open()).toEqual(['uncollected']);
+  await school.admin.call(studentsApi.update, { params: { studentId }, body: { goesHome: 'bus' } });
+  await scan('exit');
+  expect(await open()).toEqual([]);
 });

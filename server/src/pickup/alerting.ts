@@ -1,9 +1,10 @@
 import type { SchoolAlertKind } from '@school-safety/core/alerts';
-import type { StaffRole } from '@school-safety/core/common';
+import { dayOf, type StaffRole } from '@school-safety/core/common';
 import { closeAlert } from '../alerts/close';
 import { raiseSchoolAlert } from '../alerts/school-alerts';
 import { guardiansOf } from '../guardians/queries';
 import type { Db } from '../platform/database';
+import { anyOf } from '../platform/sql';
 import type { Work } from '../platform/work';
 import { staffOf } from '../schools/queries';
 
@@ -39,17 +40,26 @@ export async function openAlert(
   return { staff, primary, about: { schoolId, studentId, alertId } };
 }
 
-/** A handover answers these by itself. Every other pickup alert waits for a person to resolve it. */
-export async function closeUncollectedAlerts(work: Work & { schoolId: string }, studentId: string) {
+/**
+ * These end when the child leaves, which an exit of an earlier day does not show. Every other
+ * pickup alert waits for a person to resolve it.
+ */
+export async function closeUncollectedAlerts(
+  work: Work & { schoolId: string; timeZone: string },
+  exits: { studentId: string; at: Date }[],
+) {
   const open = await work.db
     .selectFrom('alerts')
-    .select('id')
+    .select(['id', 'studentId', 'createdAt'])
     .where('schoolId', '=', work.schoolId)
     .where('resolvedAt', 'is', null)
     .where('kind', '=', 'uncollected')
-    .where('studentId', '=', studentId)
+    .where('studentId', '=', anyOf(exits.map(exit => exit.studentId)))
     .execute();
-  for (const { id } of open) {
-    await closeAlert(work, id);
+  const leftOn = new Map(exits.map(({ studentId, at }) => [studentId, dayOf(at, work.timeZone)]));
+  for (const { id, studentId, createdAt } of open) {
+    if (dayOf(createdAt, work.timeZone) <= (leftOn.get(studentId ?? '') ?? '')) {
+      await closeAlert(work, id);
+    }
   }
 }

@@ -111,7 +111,7 @@ export async function textCodes(shift: Shift, children: Child[], people: Person[
       child: names.get(studentId) ?? '',
       until: clockTimeOf(code.expiresAt, timeZone),
     });
-    return { ...content, phone, schoolId, lane: 'pickupCode' as const };
+    return { ...content, phone, schoolId, studentId, lane: 'pickupCode' as const };
   });
   await queueTexts(shift, texts);
 }

@@ -1,7 +1,7 @@
-import { clockTimeOf } from '@school-safety/core/common';
+import { timeInText } from '../attendance/notices';
 import { anyOf } from '../platform/sql';
 import type { Work } from '../platform/work';
-import { GATE_STAFF, concernedWith, openAlert } from './alerting';
+import { GATE_STAFF, closeUncollectedAlerts, concernedWith, openAlert } from './alerting';
 import { idsOf, schoolDay, type Child } from './children';
 import { recordEvent } from './events';
 import { exitWithdrawn, leftUnverified } from './notices';
@@ -38,6 +38,7 @@ export async function reviewExits(
     const children = await withdrawnToo
       .where('students.id', '=', anyOf(ofDay.map(exit => exit.studentId)))
       .execute();
+    await closeUncollectedAlerts({ ...work, schoolId, timeZone }, ofDay);
     const byId = new Map(children.map(child => [child.studentId, child]));
     for (const exit of ofDay) {
       const child = byId.get(exit.studentId);
@@ -75,7 +76,7 @@ async function reportOnce(
     studentId,
     GATE_STAFF,
   );
-  const values = { child: name, time: clockTimeOf(at, timeZone) };
+  const values = { child: name, time: timeInText(at, work.now, timeZone) };
   leftUnverified(work, [...staff, ...primary], values, { ...about, subject: clientId });
 }
 
@@ -102,7 +103,7 @@ export async function reviewUndoneExits(
     exitWithdrawn(
       work,
       [...staff, ...primary],
-      { child: name, time: clockTimeOf(at, timeZone) },
+      { child: name, time: timeInText(at, now, timeZone) },
       { schoolId, studentId, corrects: keyOf({ studentId, at }) },
     );
   }

@@ -1,6 +1,7 @@
-import { clockTimeOf, commonProblems } from '@school-safety/core/common';
+import { dayOf, clockTimeOf, commonProblems } from '@school-safety/core/common';
 import { pickupProblems } from '@school-safety/core/pickup';
 import { logHandoverExits, recordGateEvents, undoHandoverExit } from '../attendance';
+import { timeInText } from '../attendance/notices';
 import { guardiansOf } from '../guardians/queries';
 import type { Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
@@ -34,7 +35,7 @@ export async function handOver(
   child: Child,
   handover: Handover,
 ): Promise<string> {
-  const { db, schoolId, day, timeZone } = shift;
+  const { db, now, schoolId, timeZone } = shift;
   const { gate, ...details } = handover;
   const { at, guardianshipId, collectorName, relation, method } = details;
   const { studentId, round } = child;
@@ -47,12 +48,12 @@ export async function handOver(
   await move(shift, [child], 'approve', { handoverId, handedOverAt: at });
   await endCodes(shift, [guardianshipId], 'used');
   await logHandoverExits(shift, shift.caller, [{ studentId, handoverId, at, gateId }]);
-  await closeUncollectedAlerts(shift, studentId);
+  await closeUncollectedAlerts(shift, [{ studentId, at }]);
 
-  const time = clockTimeOf(at, timeZone);
+  const time = timeInText(at, now, timeZone);
   (method === 'offline' ? collectedOffline : collected)(
     shift,
-    await guardiansOf(db, [studentId], day),
+    await guardiansOf(db, [studentId], dayOf(now, timeZone)),
     { child: child.name, person: collectorName, relation, time, gate: gate.name },
     { schoolId, studentId, subject: subjectOf(handoverId) },
   );

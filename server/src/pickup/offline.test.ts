@@ -184,3 +184,18 @@ test('the history pages through events by their own times, not their arrival', a
   expect([...first.items, ...second.items].map(event => event.at)).toEqual(times.sort().reverse());
   expect(second.nextCursor).toBeNull();
 });
+
+test('a handover that syncs the next day says its date, and only to those still in date', async () => {
+  const { school, parent, studentId, release, offline, sync } = await openAfternoon(world);
+  const dates = { validFrom: world.today, validUntil: world.today };
+  const { person: driver } = await school.addCollector(parent, studentId, dates);
+  await release();
+  const handover = offline();
+  await Promise.all([parent.takeNotices(), driver.takeNotices()]);
+  world.jumpTo(world.at('07:40', '2027-01-08'));
+  expect(await sync([handover])).toEqual(['handed_over']);
+  expect(await parent.takeNotices()).toMatchObject([
+    { body: expect.stringContaining('at 14:00 (07/01/2027)') },
+  ]);
+  expect(await driver.notices()).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import { MAX_EVENT_AGE } from '@school-safety/core/attendance';
-import { after, clockTimeOf } from '@school-safety/core/common';
+import { after } from '@school-safety/core/common';
 import {
   CHECK_LIFETIME,
   barAt,
@@ -12,6 +12,7 @@ import {
   type OfflineResult,
 } from '@school-safety/core/pickup';
 import { recordGateEvents } from '../attendance';
+import { timeInText } from '../attendance/notices';
 import type { Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { transact, type Work } from '../platform/work';
@@ -87,7 +88,7 @@ async function reportIncident(
     ]);
   }
   const { staff, primary, about } = await openAlert(shift, 'pickup_incident', studentId);
-  const time = clockTimeOf(at, shift.timeZone);
+  const time = timeInText(at, shift.now, shift.timeZone);
   pickupIncident(
     shift,
     [...staff, ...primary],

@@ -1,5 +1,6 @@
-import { MINUTE, clockTimeOf } from '@school-safety/core/common';
+import { MINUTE } from '@school-safety/core/common';
 import { isInQueue, type Refusal, type RefusalReason } from '@school-safety/core/pickup';
+import { timeInText } from '../attendance/notices';
 import { openAlert } from './alerting';
 import { summaryOf, type Child } from './children';
 import { recordEvent, type EventDetails } from './events';
@@ -60,7 +61,7 @@ export async function report(shift: Shift, attempt: Attempt, denial: Denial): Pr
     reason,
     note: note || null,
   });
-  const time = clockTimeOf(at, shift.timeZone);
+  const time = timeInText(at, shift.now, shift.timeZone);
   const values = { child: child.name, person: person.name, gate: gate.name, time };
   if (reason === 'blocked') {
     const { staff, primary, about } = await openAlert(shift, 'custody_block', studentId);

@@ -24,6 +24,8 @@ export interface PlatformTables {
     phone: string;
     lane: SmsLane;
     schoolId: string | null;
+    studentId: string | null;
+    subject: string | null;
     sealedMessage: Buffer;
     attempts: Generated<number>;
     dueAt: Date;

@@ -1,6 +1,7 @@
 import { DAY, after, type StaffRole } from '@school-safety/core/common';
 import { schoolProblems, type School, type StaffInvite } from '@school-safety/core/schools';
 import { audit } from '../audit/record';
+import { withdrawStaffNotices } from '../notices/service';
 import type { Context, Reader } from '../platform/context';
 import type { Caller, StaffCaller } from '../platform/http/route';
 import { randomInviteCode, tidyInviteCode } from '../platform/random-codes';
@@ -122,6 +123,9 @@ export async function leaveStaff(work: Work, userId: string): Promise<string | u
     .where('userId', '=', userId)
     .returningAll()
     .executeTakeFirst();
+  if (post) {
+    await withdrawStaffNotices(work.db, userId, post.schoolId);
+  }
   if (post?.role === 'admin') {
     await revokeAllInvites(work, post.schoolId);
   }

@@ -47,7 +47,8 @@ export class InboxGateway implements PushGateway {
       const followsText = textedOriginals.has(`${userId} ${corrects}`);
       const texted = sms !== undefined && (sms.atOnce || followsText);
       if (texted) {
-        texts.push(followsText ? { ...sms, lane: 'safety' } : sms);
+        const lane = followsText ? 'safety' : sms.lane;
+        texts.push({ ...sms, lane, subject, studentId: data.studentId });
       }
       const later = sms &&
         !texted && {
@@ -90,6 +91,13 @@ export class InboxGateway implements PushGateway {
       )
       .returning(['userId', 'subject', 'texted'])
       .execute();
+    // One that the gateway has not yet taken would be retried, and could arrive last.
+    await sql`
+      delete from sms_outbox using users, unnest(${userIds}::uuid[], ${subjects}::text[]) as corrected (user_id, subject)
+      where users.id = corrected.user_id
+        and sms_outbox.phone = users.phone and sms_outbox.subject = corrected.subject`.execute(
+      this.work.db,
+    );
     return new Set(originals.filter(row => row.texted).map(row => `${row.userId} ${row.subject}`));
   }
 }

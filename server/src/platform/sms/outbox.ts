@@ -13,6 +13,11 @@ export interface Text extends SmsContent {
   phone: string;
   lane: SmsLane;
   schoolId?: string | null;
+  /** The child and the notice's subject, by which a removal or a correction stops the text. */
+  studentId?: string;
+  subject?: string | null;
+  /** When it happened, if not now. Old news is dropped, as it would read like today's. */
+  createdAt?: Date;
 }
 
 type Queued = Selectable<Tables['smsOutbox']>;
@@ -29,11 +34,22 @@ const SENT_AT_ONCE = 50;
 const LEASE = MINUTE;
 
 export async function queueTexts(work: Omit<Work, 'push'>, texts: Text[]): Promise<void> {
-  const rows = texts.map(({ phone, lane, schoolId, templateId, variables, text }) => {
+  const rows = texts.map(({ templateId, variables, text, createdAt = work.now, ...delivery }) => {
+    const { phone, lane, schoolId, studentId, subject } = delivery;
     const id = randomUUID();
     const sealedMessage = work.keys.seal(JSON.stringify({ templateId, variables, text }), id);
-    const expiresAt = after(work.now, WORTH_SENDING_FOR[lane]);
-    return { id, phone, lane, schoolId, sealedMessage, dueAt: work.now, expiresAt };
+    const expiresAt = after(createdAt, WORTH_SENDING_FOR[lane]);
+    return {
+      id,
+      phone,
+      lane,
+      schoolId,
+      studentId,
+      subject,
+      sealedMessage,
+      dueAt: work.now,
+      expiresAt,
+    };
   });
   for (const chunk of chunksOf(rows)) {
     await work.db.insertInto('smsOutbox').values(chunk).execute();

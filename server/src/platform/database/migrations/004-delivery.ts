@@ -25,10 +25,13 @@ export const delivery = statements(`
     phone text not null,
     lane text not null check (lane in ('signIn', 'pickupCode', 'safety', 'routine')),
     school_id uuid,
+    student_id uuid,
+    subject text,
     sealed_message bytea not null,
     attempts integer not null default 0,
     due_at timestamptz not null,
     expires_at timestamptz not null
   );
   create index on sms_outbox ((lane = 'routine'), due_at);
+  create index on sms_outbox (phone);
 `);

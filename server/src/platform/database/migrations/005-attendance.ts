@@ -89,6 +89,7 @@ export const attendance = statements(`
     replanned boolean not null default false,
     warned boolean not null default false,
     held boolean not null default false,
+    notices_from timestamptz,
     turnout double precision,
     primary key (school_id, day)
   );
