@@ -7,3 +7,12 @@ test('the screen is held on until it is released', () => {
   release();
   expect(native.deactivate).toHaveBeenCalledTimes(1);
 });
+
+test('a screen that lets go does not release the hold of the next one', () => {
+  native.deactivate.mockClear();
+  const [releaseFirst, releaseSecond] = [keepAwake(), keepAwake()];
+  releaseFirst();
+  expect(native.deactivate).not.toHaveBeenCalled();
+  releaseSecond();
+  expect(native.deactivate).toHaveBeenCalledTimes(1);
+});
