@@ -62,12 +62,11 @@ function ResendButton({ phone, onResend }: { phone: string; onResend: () => void
     void attempt(callApi(accountsApi.requestCode, { body: { phone, language } }), t('code.resent'));
   }
 
-  return (
-    <Button
-      variant="quiet"
-      disabled={seconds > 0}
-      label={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-      onPress={resend}
-    />
+  return seconds > 0 ? (
+    <Text muted centered>
+      {t('code.resendIn', { seconds })}
+    </Text>
+  ) : (
+    <Button variant="quiet" label={t('code.resend')} onPress={resend} />
   );
 }
