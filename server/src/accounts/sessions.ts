@@ -4,7 +4,7 @@ import { batched } from '../platform/batched';
 import { readerOf, type Context, type Reader } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import type { Caller } from '../platform/http/route';
-import { anyOf } from '../platform/sql';
+import { anyId } from '../platform/sql';
 import { transact } from '../platform/work';
 import { readToken, signToken, type Claims } from './tokens';
 
@@ -69,7 +69,7 @@ const readSession = batched(async ({ db }, ids: string[]) => {
     .leftJoin('schools', 'schools.id', 'staff.schoolId')
     .select(['sessions.id', 'sessions.usedGeneration', 'sessions.userId', 'users.phone'])
     .select(['users.name', 'users.language', 'staff.schoolId', 'staff.role', 'schools.timeZone'])
-    .where('sessions.id', '=', anyOf(ids))
+    .where('sessions.id', '=', anyId(ids))
     .execute();
   const byId = new Map(rows.map(row => [row.id, row]));
   return ids.map(id => byId.get(id));

@@ -1,5 +1,6 @@
 import { SECOND, commonProblems } from '@school-safety/core/common';
 import { createSigner, createVerifier } from 'fast-jwt';
+import { LRUCache } from 'lru-cache';
 import type { Reader } from '../platform/context';
 import type { Keys } from '../platform/keys';
 
@@ -9,13 +10,21 @@ export interface Claims {
   gen: number;
 }
 type Use = 'access' | 'refresh';
+type Signed = Claims & { aud: Use; exp: number };
+
+const SIGNATURES_REMEMBERED = 20_000;
 
 function createCodec({ tokenSecret }: Keys) {
   const key = Buffer.from(tokenSecret);
+  // It would judge expiry by the machine's clock, not the server's.
+  const verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
   return {
     sign: createSigner({ key, algorithm: 'HS256', noTimestamp: true }),
-    // It would judge expiry by the machine's clock, not the server's.
-    verify: createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true }),
+    // A phone sends one token for many minutes. Its expiry and session are checked every time.
+    verified: new LRUCache<string, Signed>({
+      max: SIGNATURES_REMEMBERED,
+      memoMethod: token => verify(token),
+    }),
   };
 }
 
@@ -30,9 +39,9 @@ function codecOf(keys: Keys) {
 export const signToken = ({ keys, now }: Reader, claims: Claims, use: Use, life: number): string =>
   codecOf(keys).sign({ ...claims, aud: use, exp: Math.floor((now.getTime() + life) / SECOND) });
 
-function signedClaims(keys: Keys, token: string): (Claims & { aud: Use; exp: number }) | undefined {
+function signedClaims(keys: Keys, token: string): Signed | undefined {
   try {
-    return codecOf(keys).verify(token);
+    return codecOf(keys).verified.memo(token);
   } catch {
     return undefined;
   }

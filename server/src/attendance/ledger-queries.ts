@@ -2,7 +2,7 @@ import { SECOND, after } from '@school-safety/core/common';
 import { sql } from 'kysely';
 import type { Reader } from '../platform/context';
 import type { Db } from '../platform/database';
-import { anyOf } from '../platform/sql';
+import { anyId } from '../platform/sql';
 import { calendarColumn, type Calendar } from './calendar-queries';
 import type { DayRow, StoredEvent } from './tables';
 
@@ -17,8 +17,8 @@ export const lockStudents = (db: Db, schoolIds: string | string[], studentIds: s
   db
     .selectFrom('students')
     .select(['id', 'schoolId', 'name', 'classId', 'admittedOn', 'withdrawnOn', 'liveSince'])
-    .where('id', '=', anyOf(studentIds))
-    .where('schoolId', '=', anyOf([schoolIds].flat()))
+    .where('id', '=', anyId(studentIds))
+    .where('schoolId', '=', anyId([schoolIds].flat()))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
@@ -33,22 +33,23 @@ interface Records {
   events: (Omit<StoredEvent, 'at'> & { at: string })[];
 }
 
-/** `days` is sorted and not empty. */
+/** Reads from the first of `days` to the last, which are sorted. */
 export async function readRecords(
   db: Db,
   schoolIds: string[],
   studentIds: string[],
   days: string[],
 ) {
-  const wanted = sql`student_id = any(${studentIds}) and day = any(${days})`;
+  const [first = '', last = first] = [days[0], days.at(-1)];
+  const wanted = sql`student_id = ${anyId(studentIds)} and day between ${first} and ${last}`;
   const { records } = await db
     .selectNoFrom(
       sql<Records>`json_build_object(
         'schools', array(
           select json_build_object(
-            'id', id, 'calendar', ${calendarColumn(days[0] ?? '', days.at(-1) ?? '')},
+            'id', id, 'calendar', ${calendarColumn(first, last)},
             'gates', array(select json_build_array(id, name) from gates where school_id = schools.id))
-          from schools where id = any(${schoolIds})),
+          from schools where id = ${anyId(schoolIds)}),
         'rows', array(
           select json_build_object(
             'studentId', student_id, 'day', day, 'classId', class_id, 'absenceTold', absence_told)
@@ -83,7 +84,7 @@ export async function writeRecords(
         "recordedBy" uuid, reason text)
     ), contact as (
       update gates set last_contact_at = ${now} where id in (
-        select id from gates where id = any(${gatesHeardFrom})
+        select id from gates where id = ${anyId(gatesHeardFrom)}
           and coalesce(last_contact_at < ${after(now, -GATE_CONTACT_PRECISION)}, true)
         for no key update skip locked)
     )

@@ -9,7 +9,7 @@ import { hasLeft, isOnRoll } from '@school-safety/core/students';
 import { batched } from '../platform/batched';
 import type { Context } from '../platform/context';
 import type { Employment } from '../platform/http/route';
-import { anyOf } from '../platform/sql';
+import { anyId } from '../platform/sql';
 import { nearestIn } from './face-index';
 import { gateStudents, toGateStudent } from './queries';
 import { facesVersion, studentIndex } from './student-index';
@@ -30,7 +30,7 @@ const readCandidates = batched(
       .leftJoin('faceTwins', 'faceTwins.studentId', 'students.id')
       .select(['admittedOn', 'withdrawnOn', 'faceTwins.source as twinSource'])
       .select(['students.schoolId', 'matchThreshold', 'version'])
-      .where('students.id', '=', anyOf(ids))
+      .where('students.id', '=', anyId(ids))
       .execute();
     const byId = new Map(rows.map(row => [row.id, row]));
     return shortlists.map(({ schoolId, candidates }) =>

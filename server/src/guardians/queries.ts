@@ -5,7 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { RECIPIENT_COLUMNS } from '../accounts/queries';
 import type { Reader } from '../platform/context';
 import type { Db } from '../platform/database';
-import { anyOf } from '../platform/sql';
+import { anyId, anyOf } from '../platform/sql';
 
 /** A condition for any query that has `guardianships` in it; it mirrors core's isActiveOn. */
 export const activeOn = (day: string): RawBuilder<boolean> => sql`(
@@ -20,7 +20,7 @@ export const guardiansOf = (db: Db, studentIds: string[], day: string) =>
     .innerJoin('users', 'users.id', 'guardianships.userId')
     .select(RECIPIENT_COLUMNS)
     .select(['guardianships.id as guardianshipId', 'studentId', 'kind', 'isPrimary'])
-    .where('studentId', '=', anyOf(studentIds))
+    .where('studentId', '=', anyId(studentIds))
     .where(activeOn(day))
     .execute();
 

@@ -7,7 +7,7 @@ import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import { readCursor, toPage } from '../platform/paging';
 import { inboxTopic } from '../platform/push/inbox-gateway';
-import { anyOf } from '../platform/sql';
+import { anyOf, idList } from '../platform/sql';
 
 const NOTICES_PER_POLL = 100;
 
@@ -37,7 +37,7 @@ const waitingFor = batched(async ({ db }, userIds: string[]) => {
     .orderBy('position')
     .limit(sql.lit(NOTICES_PER_POLL));
   const { rows } = await sql<Parameters<typeof toNotice>[0] & { turn: number }>`
-    select turn, notice.* from unnest(${userIds}::uuid[]) with ordinality as readers (reader, turn),
+    select turn, notice.* from unnest(${idList(userIds)}) with ordinality as readers (reader, turn),
       lateral ${oldest} as notice
     order by position`.execute(db);
   const inboxes = userIds.map((): Notice[] => []);

@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from './context';
 import { isUnavailable } from './database';
 
 const MOST_IN_A_BATCH = 100;
 /** The longest that a call waits for the batch before it, in milliseconds. */
 const PATIENCE = 20;
+
+/** When calls come thick, batches start at least this far apart, so that more of them share one. */
+const SPACING = 3;
 
 /** Resolves to one result for each item, in their order. If it fails, it must change nothing. */
 type RunBatch<Item, Result> = (ctx: Context, items: Item[]) => Promise<Result[]>;
@@ -36,7 +40,8 @@ class Batcher<Item, Result> {
   }
 
   private async start(): Promise<void> {
-    const settled = this.settle(this.waiting.splice(0, MOST_IN_A_BATCH));
+    const calls = this.waiting.splice(0, MOST_IN_A_BATCH);
+    const settled = Promise.all([this.settle(calls), calls.length > 1 && sleep(SPACING)]);
     await new Promise(moveOn => {
       const timer = setTimeout(moveOn, PATIENCE);
       void settled.then(() => moveOn(clearTimeout(timer)));

@@ -7,6 +7,15 @@ import type { Db } from './database';
 export const anyOf = <Value extends string>(values: readonly Value[]): RawBuilder<Value> =>
   sql`any(${values})`;
 
+/**
+ * A list of ids for a statement that runs all the time. Shown the list, PostgreSQL would plan the
+ * statement anew at each run, which costs more than running it.
+ */
+export const idList = (ids: readonly string[]): RawBuilder<string[]> =>
+  sql`(select ${ids}::uuid[])::uuid[]`;
+
+export const anyId = (ids: readonly string[]): RawBuilder<string> => sql`any(${idList(ids)})`;
+
 /** Splits rows so that one insert stays under PostgreSQL's limit on parameters. */
 export const chunksOf = <Row>(rows: readonly Row[], size = 1000): Row[][] =>
   Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>

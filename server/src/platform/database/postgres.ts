@@ -8,7 +8,8 @@ export async function openPostgres(url: string): Promise<Engine> {
   const config = {
     connectionString: url,
     application_name: 'school-safety',
-    options: '-c timezone=UTC -c jit=off',
+    // The default page cost is a spinning disk's, and has small tables scanned in place of an index.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
     // Below the app's 10 s, so that a phone hears "unavailable" and not silence.
     connectionTimeoutMillis: 8000,
     keepAlive: true,

@@ -57,10 +57,6 @@ export async function createHttpServer(
     throw commonProblems.not_found();
   });
   http.decorateRequest('caller', null);
-  http.addHook('onSend', (_request, reply, _payload, next) => {
-    reply.header('x-server-time', clock.now().getTime());
-    next();
-  });
 
   // Built once: Fastify's own plugin builds it again for each request.
   const setSafetyHeaders = helmet({
@@ -76,9 +72,11 @@ export async function createHttpServer(
       },
     },
   });
-  http.addHook('onRequest', (request, reply, next) =>
-    setSafetyHeaders(request.raw, reply.raw, () => next()),
-  );
+  // Only now, so that a held poll does not keep the headers in memory.
+  http.addHook('onSend', (request, reply, _payload, next) => {
+    reply.header('x-server-time', clock.now().getTime());
+    setSafetyHeaders(request.raw, reply.raw, () => next());
+  });
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',
