@@ -41,6 +41,25 @@ test('acceptance 5: with no scan by start + 60 min the student is absent and the
   await expect(childCard(phone)).toContainText(/In school.*In at 7:55 am/);
 });
 
+test('a parent without a network sees how old "In school" is, and never on the next day', async ({
+  world,
+  openApp,
+}) => {
+  const { parent, scan, heard } = await openMorning(world);
+  await scan('07:52');
+  await heard();
+  const phone = await openApp(parent, { prepare: page => page.clock.install() });
+  await expect(childCard(phone)).toContainText('In school');
+  await expect(childCard(phone)).not.toContainText('As of');
+
+  await phone.context().setOffline(true);
+  await phone.clock.fastForward('07:00:00');
+  await expect(childCard(phone)).toContainText(/In school.*As of 7:52 am/);
+  await screenshot(phone, 'parent-old');
+  await phone.clock.fastForward('12:00:00');
+  await expect(childCard(phone)).toContainText('No news today');
+});
+
 test('a parent reads the days and sends a leave note; the student sees their own', async ({
   world,
   openApp,
@@ -58,8 +77,10 @@ test('a parent reads the days and sends a leave note; the student sees their own
   await expect(childCard(phone)).toContainText('In school');
   await screenshot(phone, 'parent-home');
   await childCard(phone).click();
+  await expect(shown(childCard(phone), 'Entered · 7:52 am')).toBeInViewport();
+  await expect(childCard(phone)).toContainText('Gate 1 · Face match 94%');
   await expect(dayCards(phone)).toContainText([
-    /Entered · 7:52 am.*Gate 1 · Face match 94%/,
+    'In at 7:52 am',
     'Absent',
     holiday.name,
     /In at 8:22 am.*Out at 2:06 pm.*Late/,

@@ -1,9 +1,10 @@
-import { facesApi } from '@school-safety/core/matching';
+import { guardiansApi } from '@school-safety/core/guardians';
+import { CONSENT_NOTICE_VERSION, facesApi } from '@school-safety/core/matching';
 import { faceAlike } from '@school-safety/core/matching/testing';
 import { studentsApi } from '@school-safety/core/students';
 import { readerOf } from '@school-safety/server/platform/context';
 import { createSchoolCode } from '@school-safety/server/schools/service';
-import { enrolTestFace, recordTestConsent } from '@school-safety/server/testing/faces';
+import { enrolTestFace, photosOf, recordTestConsent } from '@school-safety/server/testing/faces';
 import { testSample } from '@school-safety/tools/face/test-people';
 import {
   button,
@@ -62,6 +63,8 @@ test('acceptance 2: an admin creates a school, class and student with consent, a
   await button(page, 'Save consent').click();
   await takeThreePhotos(page, camera, 0);
   await screenshot(page, 'review');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save face').click();
 
   const card = page.getByTestId('face-consent');
@@ -157,6 +160,8 @@ test('a guardian enrols their own face, and deletes it', async ({ world, openApp
   await expectAccessible(page);
   await button(page, 'Agree and take photos').click();
   await takeThreePhotos(page, camera, 3);
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
   await button(page, 'Save face').click();
   await expect(shown(page, 'The guard can now find you by your face.')).toBeVisible();
 
@@ -164,4 +169,25 @@ test('a guardian enrols their own face, and deletes it', async ({ world, openApp
   await button(page, 'Withdraw and delete').click();
   await expect(button(page, 'Agree and take photos')).toBeVisible();
   expect(await parent.call(facesApi.getOwn)).toEqual({ template: null });
+});
+
+test('someone who is on no list any more can still delete their face', async ({
+  world,
+  openApp,
+}) => {
+  const school = await world.createSchool();
+  const { parent, studentId } = await school.addFamily();
+  const { person, guardianshipId } = await school.addCollector(parent, studentId);
+  const body = { ...photosOf(await testSample(3, 0)), noticeVersion: CONSENT_NOTICE_VERSION };
+  await person.call(facesApi.enrolOwn, { body });
+  await parent.call(guardiansApi.remove, { params: { guardianshipId } });
+  await person.takeNotices();
+
+  const page = await openApp(person);
+  await openFromMore(page, 'Settings');
+  await button(page, 'My face for pickup').click();
+  await button(page, 'Delete my face data').click();
+  await button(page, 'Withdraw and delete').click();
+  await expect(button(page, 'Delete my face data')).toBeHidden();
+  expect(await person.call(facesApi.getOwn)).toEqual({ template: null });
 });

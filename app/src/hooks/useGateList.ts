@@ -1,6 +1,6 @@
 import { MINUTE } from '@school-safety/core/common';
 import { useEffect } from 'react';
-import { prefetchPhotos } from '../services/photos/photo-cache';
+import { dropUnlistedPhotos, prefetchPhotos } from '../services/photos/photo-cache';
 import { usePickupGateListQuery } from '../services/pickup/gate-list';
 import { useChosenGate } from './useChosenGate';
 
@@ -15,6 +15,16 @@ export function useGateList() {
   );
   const { data, fulfilledTimeStamp } = query;
   const children = data?.children;
+
+  useEffect(() => {
+    if (children) {
+      const listed = children.flatMap(child => [child, ...child.people]);
+      dropUnlistedPhotos(
+        'pickup',
+        listed.map(({ photoUrl }) => photoUrl),
+      );
+    }
+  }, [children]);
 
   // Each refresh picks up the photos that an outage left unfetched.
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { MINUTE } from '@school-safety/core/common';
 import { useEffect } from 'react';
 import { useGetGateRosterQuery } from '../services/gate/gate-api';
-import { prefetchPhotos } from '../services/photos/photo-cache';
+import { dropUnlistedPhotos, prefetchPhotos } from '../services/photos/photo-cache';
 import { usePolling } from './usePolling';
 
 const RENEWED_EVERY = 10 * MINUTE;
@@ -10,7 +10,11 @@ const RENEWED_EVERY = 10 * MINUTE;
 export function useGateRoster() {
   const roster = useGetGateRosterQuery({ query: {} }, usePolling(RENEWED_EVERY));
   useEffect(() => {
-    void prefetchPhotos(roster.data?.students.map(student => student.photoUrl) ?? []);
+    if (roster.data) {
+      const urls = roster.data.students.map(student => student.photoUrl);
+      dropUnlistedPhotos('roster', urls);
+      void prefetchPhotos(urls);
+    }
   }, [roster.data]);
   return roster;
 }

@@ -7,20 +7,20 @@ import { useOnline } from './useOnline';
 import { useTimeFormat } from './useTimeFormat';
 
 /**
- * The user's code for one child. While `wanted`, a missing one is fetched once without being asked
+ * The user's code for one child. While `wanted`, a missing one is fetched once a day without being asked
  * for, so that it is on the phone before the crowd at the gate takes the network.
  */
 export function useOwnCode(pickup: OwnPickup, wanted = true) {
-  const { studentId, code: kept, timeZone } = pickup;
+  const { studentId, day, code: kept, timeZone } = pickup;
   const now = useNow(10 * SECOND);
   const online = useOnline();
-  const isToday = pickup.day === useTimeFormat(timeZone).dayOf(now);
+  const isToday = day === useTimeFormat(timeZone).dayOf(now);
   const [issue, { data: issued, error, isLoading, fulfilledTimeStamp = 0 }] =
     useIssuePickupCodeMutation();
   const { fulfilledTimeStamp: listedAt = 0 } = useOwnPickupsQuery(undefined, {
     refetchOnMountOrArgChange: false,
   });
-  const asked = useRef(false);
+  const askedOn = useRef<string>(undefined);
 
   // The answer to a request stands in only until the list, which is what is kept, has caught up.
   const newest = issued && fulfilledTimeStamp >= listedAt ? issued : kept;
@@ -28,13 +28,13 @@ export function useOwnCode(pickup: OwnPickup, wanted = true) {
   const collected = isToday && isCollected(pickup.state);
 
   useEffect(() => {
-    if (wanted && online && !collected && !asked.current) {
-      asked.current = true;
+    if (wanted && online && !collected && askedOn.current !== day) {
+      askedOn.current = day;
       if (!code) {
         void issue({ params: { studentId }, body: {} });
       }
     }
-  }, [wanted, online, collected, code, issue, studentId]);
+  }, [wanted, online, collected, code, issue, studentId, day]);
 
   return {
     code,

@@ -18,14 +18,26 @@ const keptKeys = () => deviceStorage.getAllKeys().filter(key => key.startsWith(P
 /** Writes the answers of `keepOffline` queries to the phone, and wipes every answer when access ends. */
 export const keepAnswers: Middleware<object, { api: ApiState }> = store => next => action => {
   const result = next(action);
+  function keep(cacheKey = '') {
+    const entry = store.getState().api.queries[cacheKey];
+    if (entry?.data !== undefined) {
+      deviceStorage.set(PREFIX + cacheKey, JSON.stringify({ ...entry, status: 'fulfilled' }));
+    }
+  }
+
   if (endsSchoolAccess(action)) {
     keptKeys().forEach(key => deviceStorage.remove(key));
     store.dispatch(api.util.resetApiState());
   } else if (isFulfilled(action)) {
     const { arg, baseQueryMeta } = action.meta as AnswerMeta;
-    const entry = store.getState().api.queries[arg?.queryCacheKey ?? ''];
-    if (baseQueryMeta?.keepOffline && entry?.status === 'fulfilled') {
-      deviceStorage.set(PREFIX + arg?.queryCacheKey, JSON.stringify(entry));
+    if (baseQueryMeta?.keepOffline) {
+      keep(arg?.queryCacheKey);
+    }
+  } else if (api.internalActions.queryResultPatched.match(action)) {
+    // Or else a restart without a network would put a collected child back in the queue.
+    const { queryCacheKey } = action.payload;
+    if (deviceStorage.contains(PREFIX + queryCacheKey)) {
+      keep(queryCacheKey);
     }
   }
   return result;

@@ -1,11 +1,28 @@
 import type { AttendanceDay, ChildToday } from '@school-safety/core/attendance';
-import { ChevronRight } from 'lucide-react-native';
+import { MINUTE } from '@school-safety/core/common';
+import {
+  CalendarOff,
+  ChevronRight,
+  CircleHelp,
+  Clock,
+  LogOut,
+  School,
+  Trophy,
+  UserCheck,
+  UserX,
+  type LucideIcon,
+} from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Card, Row, Stack, Text } from '..';
-import { useToday } from '../../hooks';
+import { Avatar, Card, IconDisc, Row, Stack, Text } from '..';
+import { useNow, useTimeFormat } from '../../hooks';
+import { clockOffset } from '../../services/time/server-clock';
 import { useTheme, type Tone } from '../../themes';
 import { InOutTimes } from './InOutTimes';
 import { StatusBadge } from './StatusBadge';
+import { Timeline } from './Timeline';
+
+/** The screens renew the answer every minute. */
+const FRESH_FOR = 3 * MINUTE;
 
 function whereNow({ whereabouts, handedOver, status }: AttendanceDay) {
   if (whereabouts === 'not_arrived') {
@@ -14,30 +31,45 @@ function whereNow({ whereabouts, handedOver, status }: AttendanceDay) {
   return handedOver ? 'pickedUp' : whereabouts;
 }
 
-const TONES: Partial<Record<ReturnType<typeof whereNow>, Tone>> = {
-  inside: 'good',
-  on_duty: 'good',
-  absent: 'danger',
+const LOOKS: Record<ReturnType<typeof whereNow> | 'unknown', { icon: LucideIcon; tone?: Tone }> = {
+  inside: { icon: School, tone: 'good' },
+  on_duty: { icon: Trophy, tone: 'good' },
+  absent: { icon: UserX, tone: 'danger' },
+  pickedUp: { icon: UserCheck },
+  left: { icon: LogOut },
+  expected: { icon: Clock },
+  leave: { icon: CalendarOff },
+  off: { icon: CalendarOff },
+  unknown: { icon: CircleHelp },
 };
 
 interface ChildCardProps {
   child: ChildToday;
+  /** When the answer came, by the phone's clock. */
+  fetchedAt?: number;
+  withTimeline?: boolean;
   onPress?: () => void;
 }
 
-/** Where a child is now. */
-export function ChildCard({ child, onPress }: ChildCardProps) {
+/** Where a child is now. An old answer says so, and is never green. */
+export function ChildCard({ child, fetchedAt = 0, withTimeline, onPress }: ChildCardProps) {
   const { t } = useTranslation('attendance');
   const { colors } = useTheme();
-  const { name, photoUrl, className, schoolName, timeZone } = child;
-  // An answer kept from an earlier day must not say that the child is in school.
-  const day = child.today?.day === useToday(timeZone) ? child.today : null;
-  const where = day && whereNow(day);
-  const tone = (where && TONES[where]) ?? undefined;
+  const { name, photoUrl, className, schoolName, timeZone, today } = child;
+  const format = useTimeFormat(timeZone);
+  const now = useNow();
+  const knownAt = fetchedAt + clockOffset.get();
+  const isOld = now.getTime() - knownAt > FRESH_FOR;
+  const day = today?.day === format.dayOf(now) ? today : null;
+  const where = day ? whereNow(day) : 'unknown';
+  const tone = isOld ? undefined : LOOKS[where].tone;
+  const timeline = withTimeline && !!day?.events.length && (
+    <Timeline day={day} timeZone={timeZone} />
+  );
   return (
     <Card tone={tone ?? 'neutral'} onPress={onPress} testID="child-card">
       <Row gap="md">
-        <Avatar name={name} photoUrl={photoUrl} size={52} />
+        <Avatar name={name} photoUrl={photoUrl} />
         <Stack grow gap="none">
           <Text variant="strong">{name}</Text>
           <Text variant="caption" muted>
@@ -46,22 +78,31 @@ export function ChildCard({ child, onPress }: ChildCardProps) {
         </Stack>
         {onPress && <ChevronRight size={18} color={colors.muted} />}
       </Row>
-      {day && where && (
-        <Stack gap="none">
-          <Row wrap>
-            <Text variant="heading" tone={tone}>
-              {t(`where.${where}`)}
-            </Text>
-            {day.status === 'late' && <StatusBadge status="late" />}
-          </Row>
-          <InOutTimes day={day} timeZone={timeZone} />
-          {(where === 'absent' || !!day.note) && (
-            <Text variant="caption" muted>
-              {where === 'absent' ? t('timeline.empty') : day.note}
-            </Text>
-          )}
-        </Stack>
+      {today && (
+        <Row gap="md">
+          <IconDisc icon={LOOKS[where].icon} tone={tone ?? 'neutral'} />
+          <Stack grow gap="none">
+            <Row wrap>
+              <Text variant="title" tone={tone} maxFontSizeMultiplier={1.4}>
+                {t(`where.${where}`)}
+              </Text>
+              {day?.status === 'late' && <StatusBadge status="late" />}
+            </Row>
+            {day && isOld && (
+              <Text variant="strong" tone="warning">
+                {t('child.asOf', { time: format.time(knownAt) })}
+              </Text>
+            )}
+            {day && !timeline && <InOutTimes day={day} timeZone={timeZone} />}
+            {day && !timeline && (where === 'absent' || !!day.note) && (
+              <Text variant="caption" muted>
+                {where === 'absent' ? t('timeline.empty') : day.note}
+              </Text>
+            )}
+          </Stack>
+        </Row>
       )}
+      {timeline}
     </Card>
   );
 }

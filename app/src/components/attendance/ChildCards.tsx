@@ -30,6 +30,7 @@ export function ChildCards() {
             <ChildCard
               key={child.studentId}
               child={child}
+              fetchedAt={query.fulfilledTimeStamp}
               onPress={() => navigate('ChildView', { studentId: child.studentId })}
             />
           ))

@@ -15,7 +15,7 @@ interface MonthOfDaysProps {
 export function MonthOfDays({ days, timeZone }: MonthOfDaysProps) {
   const { t } = useTranslation(['attendance', 'common']);
   const today = useToday(timeZone);
-  const [open, setOpen] = useState<string | null>(today);
+  const [open, setOpen] = useState<string | null>(null);
   const [whole, setWhole] = useState(false);
   const counted = days.filter(({ status }) => status !== 'off' && status !== 'expected');
   const present = counted.filter(({ status }) => countsAsPresent(status)).length;

@@ -3,10 +3,12 @@ import type { GateStudent } from '@school-safety/core/matching';
 import { Check } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, ConfirmSheet, Page, QueryView } from '..';
+import { Badge, ConfirmSheet, QueryView } from '..';
 import { toFailure, type ApiFailure } from '../../services/api';
 import { useEnrolFaceMutation, useGetStudentFaceQuery } from '../../services/faces/faces-api';
+import type { FaceCapture } from '../camera/FaceEnrolCamera';
 import { ConsentStep } from './ConsentStep';
+import { EnrolmentPage } from './EnrolmentPage';
 import { ThreePhotos, type Photos } from './ThreePhotos';
 
 interface StudentEnrolmentProps {
@@ -26,7 +28,8 @@ export function StudentEnrolment(props: StudentEnrolmentProps) {
   const navigation = useNavigation();
   const params = { studentId };
   const query = useGetStudentFaceQuery({ params });
-  const [enrol] = useEnrolFaceMutation();
+  const [enrol, { isLoading, isSuccess }] = useEnrolFaceMutation();
+  const [captures, setCaptures] = useState<FaceCapture[]>([]);
   const [clash, setClash] = useState<{ photos: Photos; values: ApiFailure['values'] }>();
   const student = query.currentData?.student;
 
@@ -45,13 +48,12 @@ export function StudentEnrolment(props: StudentEnrolmentProps) {
     });
 
   return (
-    <Page
+    <EnrolmentPage
       title={student?.name ?? t('enrol.title')}
       subtitle={student && [student.className, student.admissionNo].filter(Boolean).join(' · ')}
       onBack={onBack}
-      actions={
-        onSkip && <Button compact variant="quiet" label={t('enrol.skip')} onPress={onSkip} />
-      }
+      onSkip={onSkip}
+      hasUnsavedPhotos={captures.length > 0 && !isLoading && !isSuccess}
     >
       {!!note && <Badge tone="good" icon={Check} label={note} />}
       <QueryView query={query}>
@@ -64,6 +66,8 @@ export function StudentEnrolment(props: StudentEnrolmentProps) {
             />
           ) : (
             <ThreePhotos
+              captures={captures}
+              onChange={setCaptures}
               question={t('enrol.question', { name: face.student.name })}
               onSave={photos => saveOrWarn(face.student, photos)}
             />
@@ -84,6 +88,6 @@ export function StudentEnrolment(props: StudentEnrolmentProps) {
           onClose={() => setClash(undefined)}
         />
       )}
-    </Page>
+    </EnrolmentPage>
   );
 }

@@ -19,6 +19,8 @@ export interface Photos {
 }
 
 interface ThreePhotosProps extends Pick<CameraProps, 'initialFacing'> {
+  captures: FaceCapture[];
+  onChange: (captures: FaceCapture[]) => void;
   /** Asked before saving, such as "Is this Asha?". */
   question: string;
   /** What it throws is shown, and the photos stay. */
@@ -27,9 +29,9 @@ interface ThreePhotosProps extends Pick<CameraProps, 'initialFacing'> {
 
 const uriOf = (capture?: FaceCapture) => capture && `data:image/jpeg;base64,${capture.portrait}`;
 
-export function ThreePhotos({ question, initialFacing, onSave }: ThreePhotosProps) {
+export function ThreePhotos(props: ThreePhotosProps) {
+  const { captures, onChange, question, initialFacing, onSave } = props;
   const { t } = useTranslation('faces');
-  const [captures, setCaptures] = useState<FaceCapture[]>([]);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
   const [first] = captures;
@@ -38,11 +40,11 @@ export function ThreePhotos({ question, initialFacing, onSave }: ThreePhotosProp
   function add(capture: FaceCapture) {
     const isSamePerson = showOnePerson([...captures, capture].map(({ vector }) => vector));
     setFailure(isSamePerson ? undefined : t('photos.someoneElse'));
-    setCaptures(isSamePerson ? [...captures, capture] : captures);
+    onChange(isSamePerson ? [...captures, capture] : captures);
   }
 
   function startAgain() {
-    setCaptures([]);
+    onChange([]);
     setFailure(undefined);
   }
 

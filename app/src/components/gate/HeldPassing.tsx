@@ -1,16 +1,17 @@
 import type { Direction, Question } from '@school-safety/core/attendance';
-import { CircleAlert, CircleHelp, OctagonX, type LucideIcon } from 'lucide-react-native';
+import { CircleAlert, CircleHelp, OctagonX } from 'lucide-react-native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Avatar, Button, Row, Text } from '..';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '..';
 import { useTimeFormat } from '../../hooks';
 import { DIRECTION_ICONS } from '../../hooks/usePassingSummary';
 import { passingDropped, passingSeen } from '../../redux/gate-slice';
 import { useAppDispatch } from '../../redux/hooks';
 import { answerQuestion, undoPassing } from '../../services/gate/gate-actions';
 import type { Passing } from '../../services/gate/passing';
-import { radius, sizes, spacing, useTheme, type Tone } from '../../themes';
+import { sizes, spacing, useTheme } from '../../themes';
+import { Verdict, type VerdictProps } from './Verdict';
 
 const ANSWERS: Record<Question, Direction[]> = {
   already_inside: ['exit'],
@@ -100,44 +101,18 @@ export function HeldPassing({ passing }: HeldPassingProps) {
   );
 }
 
-interface PanelProps extends HeldPassingProps {
-  tone: Tone;
-  icon: LucideIcon;
-  title: string;
-  message: string;
+interface PanelProps extends HeldPassingProps, Omit<VerdictProps, 'person'> {
   children: ReactNode;
 }
 
-function Panel({ passing: { student }, tone, icon: Icon, title, message, children }: PanelProps) {
-  const { colors, tones } = useTheme();
-  const { solid, onSolid: color } = tones[tone];
+function Panel({ passing: { student }, children, ...verdict }: PanelProps) {
+  const { colors } = useTheme();
   return (
     <ScrollView
       style={[StyleSheet.absoluteFill, { backgroundColor: colors.page }]}
       contentContainerStyle={styles.content}
     >
-      <View role="alert" style={[styles.card, { backgroundColor: solid }]}>
-        <Row>
-          <Icon size={32} color={color} />
-          <Text variant="title" style={{ color }}>
-            {title}
-          </Text>
-        </Row>
-        <Row gap="md">
-          <Avatar name={student.name} photoUrl={student.photoUrl} size={88} />
-          <View style={styles.names}>
-            <Text variant="title" style={{ color }}>
-              {student.name}
-            </Text>
-            <Text variant="strong" style={{ color }}>
-              {student.className}
-            </Text>
-          </View>
-        </Row>
-        <Text variant="strong" style={{ color }}>
-          {message}
-        </Text>
-      </View>
+      <Verdict {...verdict} person={{ ...student, detail: student.className }} />
       {children}
     </ScrollView>
   );
@@ -145,6 +120,4 @@ function Panel({ passing: { student }, tone, icon: Icon, title, message, childre
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingBottom: sizes.tabBarRise + spacing.md },
-  card: { gap: spacing.md, padding: spacing.lg, borderRadius: radius.card },
-  names: { flex: 1 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ConfirmSheet, ListRow } from '..';
 import { useMe } from '../../hooks';
 import { useRequestDeletionMutation } from '../../services/privacy/privacy-api';
+import { OwnFaceRow } from '../faces/OwnFaceRow';
 import { PendingDeletionBanner } from './PendingDeletionBanner';
 import { PrivacyNoticeSheet } from './PrivacyNoticeSheet';
 
@@ -17,6 +18,7 @@ export function PrivacyRows() {
     <>
       <Card rows>
         <ListRow icon={ShieldCheck} title={t('notice.title')} onPress={() => setOpen('notice')} />
+        <OwnFaceRow />
         {!deletionRequestedAt && (
           <ListRow
             icon={Trash2}

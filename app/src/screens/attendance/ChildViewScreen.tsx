@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ChildToday } from '@school-safety/core/attendance';
-import { addDays } from '@school-safety/core/common';
+import { addDays, MINUTE } from '@school-safety/core/common';
 import { addMonths } from '@school-safety/core/office';
 import { MessageCircle, UserX, Users } from 'lucide-react-native';
 import { useState } from 'react';
@@ -13,7 +13,7 @@ import { MonthOfDays } from '../../components/attendance/MonthOfDays';
 import { GuardianConsentSection } from '../../components/faces/GuardianConsentSection';
 import { MonthStepper } from '../../components/inputs/MonthStepper';
 import { PickupRows } from '../../components/pickup/family/PickupRows';
-import { useToday } from '../../hooks';
+import { usePolling, useToday } from '../../hooks';
 import {
   useAttendanceHistoryQuery,
   useChildrenTodayQuery,
@@ -22,14 +22,17 @@ import type { ScreenProps } from '../../types/navigation';
 
 export function ChildViewScreen({ route }: ScreenProps<'ChildView'>) {
   const { t } = useTranslation(['attendance', 'common']);
-  const query = useChildrenTodayQuery();
+  const query = useChildrenTodayQuery(undefined, usePolling(MINUTE));
   const child = query.data?.children.find(({ studentId }) => studentId === route.params.studentId);
   return (
     <Page title={t(child?.link === 'student' ? 'child.ownTitle' : 'child.title')}>
       <QueryView query={query}>
         {() =>
           child ? (
-            <ChildSections key={child.studentId} child={child} />
+            <>
+              <ChildCard withTimeline child={child} fetchedAt={query.fulfilledTimeStamp} />
+              <ChildSections key={child.studentId} child={child} />
+            </>
           ) : (
             <EmptyState
               icon={UserX}
@@ -59,7 +62,6 @@ function ChildSections({ child }: ChildSectionsProps) {
   );
   return (
     <>
-      <ChildCard child={child} />
       {link === 'guardian' && (
         <Card rows>
           <PickupRows studentId={studentId} />

@@ -3,9 +3,11 @@ import { Camera } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Card, ConfirmSheet, Page, QueryView } from '../../components';
+import type { FaceCapture } from '../../components/camera/FaceEnrolCamera';
 import { ConsentNotice } from '../../components/faces/ConsentNotice';
+import { EnrolmentPage } from '../../components/faces/EnrolmentPage';
 import { ThreePhotos, type Photos } from '../../components/faces/ThreePhotos';
-import { useTimeFormat } from '../../hooks';
+import { useMe, useTimeFormat } from '../../hooks';
 import { FACE_MODEL_ID } from '../../services/camera/face-model';
 import {
   useDeleteOwnFaceMutation,
@@ -21,9 +23,15 @@ export function OwnFaceScreen() {
   const [enrol] = useEnrolOwnFaceMutation();
   const [remove] = useDeleteOwnFaceMutation();
   const [step, setStep] = useState<'photos' | 'deleting'>();
-  const leaveStep = () => setStep(undefined);
+  const [captures, setCaptures] = useState<FaceCapture[]>([]);
+  const mayEnrol = useMe().roles.includes('parent');
   const template = query.data?.template;
   const stale = template && staleReason(template, FACE_MODEL_ID, serverNow());
+
+  function leaveStep() {
+    setStep(undefined);
+    setCaptures([]);
+  }
 
   // The portrait stays on the phone: the guard sees the photo that the school approved.
   async function save({ modelId, vectors }: Photos) {
@@ -33,9 +41,19 @@ export function OwnFaceScreen() {
 
   if (step === 'photos') {
     return (
-      <Page title={t('own.title')} onBack={leaveStep}>
-        <ThreePhotos initialFacing="front" question={t('own.question')} onSave={save} />
-      </Page>
+      <EnrolmentPage
+        title={t('own.title')}
+        hasUnsavedPhotos={captures.length > 0}
+        onBack={leaveStep}
+      >
+        <ThreePhotos
+          captures={captures}
+          onChange={setCaptures}
+          initialFacing="front"
+          question={t('own.question')}
+          onSave={save}
+        />
+      </EnrolmentPage>
     );
   }
   return (
@@ -44,12 +62,14 @@ export function OwnFaceScreen() {
       footer={
         query.data && (
           <>
-            <Button
-              variant={template && !stale ? 'secondary' : 'primary'}
-              icon={Camera}
-              label={t(template ? 'card.actions.enrolled' : 'own.start')}
-              onPress={() => setStep('photos')}
-            />
+            {mayEnrol && (
+              <Button
+                variant={template && !stale ? 'secondary' : 'primary'}
+                icon={Camera}
+                label={t(template ? 'card.actions.enrolled' : 'own.start')}
+                onPress={() => setStep('photos')}
+              />
+            )}
             {template && (
               <Button variant="quiet" label={t('own.delete')} onPress={() => setStep('deleting')} />
             )}

@@ -1,5 +1,11 @@
 import { fakeServer } from '../../testing/fake-server';
-import { cachedPhoto, forgetPhotos, loadPhoto, prefetchPhotos } from './photo-cache';
+import {
+  cachedPhoto,
+  dropUnlistedPhotos,
+  forgetPhotos,
+  loadPhoto,
+  prefetchPhotos,
+} from './photo-cache';
 
 jest.useFakeTimers();
 beforeEach(forgetPhotos);
@@ -27,6 +33,15 @@ test('past its budget the oldest photo goes', async () => {
     await loadPhoto(path);
   }
   expect(paths(3).map(path => Boolean(cachedPhoto(path)))).toEqual([false, true, true]);
+});
+
+test('a photo goes when its list stops naming it, and no other does', async () => {
+  fakeServer(() => ({ data: { dataUri: 'data:' } }));
+  dropUnlistedPhotos('roster', ['/photos/0', '/photos/1']);
+  dropUnlistedPhotos('pickup', ['/photos/2']);
+  await prefetchPhotos(paths(4));
+  dropUnlistedPhotos('roster', [null, '/photos/1']);
+  expect(paths(4).filter(cachedPhoto)).toEqual(paths(4).slice(1));
 });
 
 test('sign-out stops a prefetch, and keeps no photo that was on its way', async () => {

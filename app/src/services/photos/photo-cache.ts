@@ -17,23 +17,33 @@ let used = [...sizes.values()].reduce((sum, size) => sum + size, 0);
 let wipes = 0;
 let indexTimer: ReturnType<typeof setTimeout> | undefined;
 
-function keep(photoUrl: string, dataUri: string) {
-  for (const [oldest, size] of sizes) {
-    if (used + dataUri.length <= BUDGET) {
-      break;
-    }
-    photos.remove(oldest);
-    sizes.delete(oldest);
-    used -= size;
-  }
-  photos.set(photoUrl, dataUri);
-  sizes.set(photoUrl, dataUri.length);
-  used += dataUri.length;
+function saveIndexSoon() {
   // One write for a burst of photos, since the index grows with their number.
   indexTimer ??= setTimeout(() => {
     indexTimer = undefined;
     photos.set(INDEX, JSON.stringify([...sizes]));
   }, 1000);
+}
+
+function drop(photoUrl: string) {
+  photos.remove(photoUrl);
+  used -= sizes.get(photoUrl) ?? 0;
+  sizes.delete(photoUrl);
+  downloads.delete(photoUrl);
+  saveIndexSoon();
+}
+
+function keep(photoUrl: string, dataUri: string) {
+  for (const oldest of sizes.keys()) {
+    if (used + dataUri.length <= BUDGET) {
+      break;
+    }
+    drop(oldest);
+  }
+  photos.set(photoUrl, dataUri);
+  sizes.set(photoUrl, dataUri.length);
+  used += dataUri.length;
+  saveIndexSoon();
 }
 
 export const cachedPhoto = (photoUrl: string): string | undefined => photos.getString(photoUrl);
@@ -46,8 +56,8 @@ export async function loadPhoto(photoUrl: string): Promise<string> {
   }
   const download = send<{ dataUri: string }>({ method: 'GET', url: photoUrl })
     .then(({ dataUri }) => {
-      const signedOutMeanwhile = !downloads.has(photoUrl);
-      if (!signedOutMeanwhile) {
+      const droppedMeanwhile = !downloads.has(photoUrl);
+      if (!droppedMeanwhile) {
         keep(photoUrl, dataUri);
       }
       return dataUri;
@@ -78,6 +88,15 @@ export async function prefetchPhotos(
     }
   }
   await Promise.all(Array.from({ length: PARALLEL_DOWNLOADS }, work));
+}
+
+/** Deletes the photos that a list named last time and names no longer, as after a withdrawn consent. */
+export function dropUnlistedPhotos(list: 'roster' | 'pickup', photoUrls: (string | null)[]): void {
+  const key = `listed:${list}`;
+  const listed = new Set(photoUrls);
+  const before: (string | null)[] = JSON.parse(photos.getString(key) ?? '[]');
+  before.forEach(url => url && !listed.has(url) && drop(url));
+  photos.set(key, JSON.stringify([...listed]));
 }
 
 export function forgetPhotos(): void {

@@ -1,6 +1,11 @@
 import { dayOf } from '@school-safety/core/common';
 import { packStates } from '@school-safety/core/pickup';
-import { childrenAtGate } from './gate-list';
+import { fakeServer } from '../../testing/fake-server';
+import { signInAsGuard, startApp } from '../../testing/start-app';
+import { api } from '../api';
+import { childrenAtGate, noteStates } from './gate-list';
+
+jest.useFakeTimers();
 
 const list = {
   day: '2027-01-07',
@@ -22,4 +27,18 @@ test("yesterday's list releases nobody, and yesterday's handovers hold nobody", 
     'waiting',
     'waiting',
   ]);
+});
+
+test('a child handed over just before a restart is not back in the queue', async () => {
+  const { pickupGateList } = api.endpoints;
+  const { store } = await startApp();
+  await signInAsGuard(store, 'school');
+  fakeServer(() => ({ data: list }));
+  await store.dispatch(pickupGateList.initiate({}));
+  store.dispatch(noteStates(['aarav'], 'handed_over'));
+
+  const restarted = await startApp();
+  expect(pickupGateList.select({})(restarted.store.getState()).data.states).toBe(
+    packStates(['handed_over', 'released', 'rejected']),
+  );
 });

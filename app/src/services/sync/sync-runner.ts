@@ -1,10 +1,10 @@
 import { MINUTE, SECOND } from '@school-safety/core/common';
 import type { AppStore } from '../../redux/store';
-import { selectPending, settled, type Queued } from '../../redux/sync-slice';
+import { selectPending } from '../../redux/sync-slice';
 import { observable } from '../../utils/observable';
-import { api, toFailure, type ApiFailure, type Tag } from '../api';
+import { toFailure, type ApiFailure } from '../api';
 import { online } from '../network/connection';
-import { SENDERS, sendBatch, type WorkKind } from './senders';
+import { drain, freeToGo } from './drain';
 
 const FIRST_WAIT = 2 * SECOND;
 const LONGEST_WAIT = MINUTE;
@@ -21,64 +21,12 @@ export const syncNow = (): void => nudges.set(nudges.get() + 1);
 const waitAfter = (failures: number) =>
   Math.min(LONGEST_WAIT, FIRST_WAIT * 2 ** (failures - 1)) * (0.75 + Math.random() / 4);
 
-const blamesContent = ({ status }: ApiFailure) => status === 400 || status === 413;
-
-async function deliver(store: AppStore, kind: WorkKind, batch: Queued[], signal: AbortSignal) {
-  let refusals: (string | null)[];
-  try {
-    refusals = await sendBatch(
-      kind,
-      batch.map(item => item.body),
-      signal,
-    );
-  } catch (error) {
-    const failure = toFailure(error);
-    if (!blamesContent(failure)) {
-      throw error;
-    }
-    if (batch.length > 1) {
-      // Halving finds the one item that spoils a batch, and the rest go through.
-      const half = Math.ceil(batch.length / 2);
-      await deliver(store, kind, batch.slice(0, half), signal);
-      await deliver(store, kind, batch.slice(half), signal);
-      return;
-    }
-    refusals = [`problems.${failure.code}`];
-  }
-  if (refusals.length !== batch.length) {
-    throw new Error('The server did not answer for every item.');
-  }
-  const refused = batch.flatMap((item, index) => {
-    const refusal = refusals[index];
-    return refusal ? [{ ...item, refusal }] : [];
-  });
-  store.dispatch(settled({ ids: batch.map(item => item.id), refused }));
-}
-
-/** Work goes in the order it was done, so that the server hears of a handover before its exit. */
-async function drain(store: AppStore, signal: AbortSignal) {
-  const changed = new Set<Tag>();
-  try {
-    for (;;) {
-      const pending = selectPending(store.getState());
-      const kind = pending[0]?.kind;
-      if (!kind || signal.aborted) {
-        return;
-      }
-      const { batchSize, invalidates } = SENDERS[kind];
-      const end = pending.findIndex((item, index) => item.kind !== kind || index === batchSize);
-      await deliver(store, kind, end < 0 ? pending : pending.slice(0, end), signal);
-      invalidates.forEach(tag => changed.add(tag));
-    }
-  } finally {
-    store.dispatch(api.util.invalidateTags([...changed]));
-  }
-}
-
 /** Sends the signed-in school's queued work until the returned function is called. */
 export function startSync(store: AppStore): () => void {
   const stopped = new AbortController();
+  const stuck = new Set<string>();
   let sending = false;
+  let onlyStuckWait = false;
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -87,7 +35,11 @@ export function startSync(store: AppStore): () => void {
       return;
     }
     sending = true;
-    const failure = await drain(store, stopped.signal).then(() => null, toFailure);
+    onlyStuckWait = false;
+    const failure = await drain(store, stuck, stopped.signal).then(stuckOn => {
+      onlyStuckWait = stuckOn !== null;
+      return stuckOn;
+    }, toFailure);
     sending = false;
     if (stopped.signal.aborted) {
       return;
@@ -104,8 +56,12 @@ export function startSync(store: AppStore): () => void {
     void run();
   }
 
+  // New work does not sit out the wait of a stuck item.
+  const mayOvertake = () =>
+    onlyStuckWait && freeToGo(selectPending(store.getState()), stuck).length > 0;
+
   const subscriptions = [
-    store.subscribe(() => void run()),
+    store.subscribe(() => (mayOvertake() ? runNow() : void run())),
     online.subscribe(() => online.get() && runNow()),
     nudges.subscribe(runNow),
   ];

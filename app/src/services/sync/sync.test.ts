@@ -12,7 +12,11 @@ import storedQueue from './stored-queue-0.1.json';
 
 let store, persistor, stop;
 
-const scan = clientId => ({ kind: 'gateEvent', label: clientId, body: { clientId } });
+const scan = clientId => ({
+  kind: 'gateEvent',
+  label: clientId,
+  body: { clientId, studentId: clientId.split(':')[0] },
+});
 const labels = select => select(store.getState()).map(item => item.label);
 const sentIds = requests =>
   requests.flatMap(({ body }) => body.events?.map(one => one.clientId) ?? []);
@@ -64,6 +68,45 @@ test('an item that makes the server refuse its whole batch is singled out', asyn
   stop = startSync(store);
   await pass(0);
   expect([labels(selectPending), labels(selectRefused)]).toEqual([[], ['poison']]);
+});
+
+test.each([
+  [500, 'internal'],
+  [403, 'forbidden'],
+])('an item that always gets a %i holds only its own child, and is kept', async (status, code) => {
+  fakeServer(request =>
+    sentIds([request]).includes('asha:entry') ? problem(status, code) : accept(request),
+  );
+  store.dispatch(enqueue(['asha:entry', 'b', 'asha:exit', 'c'].map(scan)));
+  stop = startSync(store);
+  await pass(0);
+  expect(labels(selectPending)).toEqual(['asha:entry', 'asha:exit']);
+
+  jest.setSystemTime(Date.now() + 24 * 3_600_000);
+  store.dispatch(enqueue(['d', 'asha:next day'].map(scan)));
+  await pass(0);
+  expect(labels(selectPending)).toEqual(['asha:entry', 'asha:exit']);
+  expect(syncFailure.get()).toMatchObject({ status });
+
+  const requests = fakeServer(accept);
+  await pass(60_000);
+  expect(sentIds(requests)).toEqual(['asha:entry', 'asha:exit']);
+  expect([labels(selectPending), labels(selectRefused), syncFailure.get()]).toEqual([[], [], null]);
+});
+
+test('a server that fails on everything gets a few calls a round, and then every item once', async () => {
+  const ids = Array.from({ length: 500 }, (_, index) => `scan-${index}`);
+  const failed = fakeServer(() => problem(500, 'internal'));
+  store.dispatch(enqueue(ids.map(scan)));
+  stop = startSync(store);
+  await pass(0);
+  expect(failed.length).toBeLessThan(12);
+  await pass(300_000);
+
+  const requests = fakeServer(accept);
+  await pass(60_000);
+  expect(sentIds(requests).sort()).toEqual(ids.sort());
+  expect(labels(selectPending)).toEqual([]);
 });
 
 test('field case 10: 3,000 queued scans survive a restart, and are each sent once, in order', async () => {

@@ -20,11 +20,12 @@ function PickupCard({ pickup }: { pickup: OwnPickup }) {
   const navigation = useNavigation();
   const { studentId, name, schoolName, releaseTime } = pickup;
   const { clockTime } = useTimeFormat();
-  const isReleased = isInQueue(pickup.state);
-  const { collected, isToday } = useOwnCode(pickup, isReleased);
-  const isReady = isReleased && isToday;
+  const isReady = isInQueue(pickup.state);
+  const { collected, isToday } = useOwnCode(pickup, isReady);
   const tone = isReady ? 'good' : 'neutral';
+  // An answer kept from an earlier day says nothing of today's right to collect.
   return (
+    isToday &&
     !collected && (
       <Card rows tone={tone}>
         <ListRow

@@ -1,7 +1,8 @@
 import type { Refusal } from '@school-safety/core/pickup';
 import { Ban, Hand } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Sheet, Text } from '../..';
+import { Button, Sheet, Text } from '../..';
+import { Verdict } from '../../gate/Verdict';
 
 interface RefusalSheetProps {
   refusal: Pick<Refusal, 'reason' | 'collector'>;
@@ -22,9 +23,9 @@ export function RefusalSheet({
     <Sheet
       title={collector.name}
       onClose={onClose}
-      footer={<Button label={t('common:done')} onPress={onClose} />}
+      footer={<Button variant="secondary" label={t('common:done')} onPress={onClose} />}
     >
-      <EmptyState
+      <Verdict
         icon={isStop ? Hand : Ban}
         tone={isStop ? 'warning' : 'danger'}
         title={t(isStop ? 'refused.stop' : 'refused.title')}
