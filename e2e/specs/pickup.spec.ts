@@ -199,12 +199,17 @@ test('one scan shows the siblings, and only those ticked go', async ({ world, op
   await guard.getByRole('checkbox', { name: /Isha/ }).click();
   await screenshot(guard, 'siblings');
   await swipe(guard);
-  await expect(shown(guard, 'Handed to Neha Sharma')).toHaveCount(2);
-  expect((await day.board()).children.map(child => child.state)).toEqual([
-    'handed_over',
-    'released',
-    'handed_over',
-  ]);
+  await expect(shown(guard, 'Aarav Sharma, Isha Sharma')).toBeVisible();
+  const states = async () => (await day.board()).children.map(child => child.state);
+  expect(await states()).toEqual(['handed_over', 'released', 'handed_over']);
+  await screenshot(guard, 'siblings-handed');
+
+  await button(guard, /^Undo: /).click();
+  await button(sheet(guard), 'Isha Sharma').click();
+  await field(guard, 'Reason').fill('Ticked by mistake');
+  await button(guard, 'Undo and correct').click();
+  await expect(button(guard, 'Undo: Aarav Sharma')).toBeVisible();
+  expect(await states()).toEqual(['handed_over', 'released', 'released']);
 });
 
 test('a custody block shows the guard a discreet stop, and alerts the admin', async ({
@@ -288,6 +293,25 @@ test('offline, the guard hands over from the kept list, and the server checks it
   await openFromMore(admin, 'Pickup incidents');
   await expect(shown(admin, 'The child was not in the pickup queue.')).toBeVisible();
   await screenshot(admin, 'incidents');
+});
+
+test('a link that returns does not take the list from a guard who is using it', async ({
+  world,
+  openApp,
+}) => {
+  const day = await openAfternoon(world);
+  const { page: guard } = await openDesk(openApp, day.guard);
+  await chooseWay(guard, 'List');
+  await expect(button(guard, /Aarav Sharma/)).toBeVisible();
+  await chooseWay(guard, 'Digits');
+  await guard.context().setOffline(true);
+  await field(guard, 'Search').fill('aar');
+
+  await guard.context().setOffline(false);
+  await expect(guard.getByRole('radio', { name: 'List', exact: true })).toBeChecked();
+  await expect(field(guard, 'Search')).toHaveValue('aar');
+  await field(guard, 'Search').clear();
+  await expect(field(guard, 'Pickup code')).toBeVisible();
 });
 
 test('without a code, a guard can only text one, and an admin overrides with a reason', async ({

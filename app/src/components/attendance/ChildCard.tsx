@@ -13,10 +13,11 @@ import {
   type LucideIcon,
 } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, IconDisc, Row, Stack, Text } from '..';
 import { useNow, useTimeFormat } from '../../hooks';
 import { clockOffset } from '../../services/time/server-clock';
-import { useTheme, type Tone } from '../../themes';
+import { spacing, useTheme, type Tone } from '../../themes';
 import { InOutTimes } from './InOutTimes';
 import { StatusBadge } from './StatusBadge';
 import { Timeline } from './Timeline';
@@ -102,7 +103,15 @@ export function ChildCard({ child, fetchedAt = 0, withTimeline, onPress }: Child
           </Stack>
         </Row>
       )}
-      {timeline}
+      {timeline && <View style={[styles.timeline, { borderColor: colors.line }]}>{timeline}</View>}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  timeline: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+  },
+});

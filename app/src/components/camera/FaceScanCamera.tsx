@@ -10,28 +10,22 @@ import { useFaceHint } from './useFaceHint';
 interface FaceScanCameraProps extends CameraProps {
   /** Called once for each person who steps up. */
   onScan: (sample: FaceSample) => void;
-  /** The person last scanned has gone. */
-  onFaceLeft?: () => void;
 }
 
-export function FaceScanCamera({ onScan, onFaceLeft, ...camera }: FaceScanCameraProps) {
+export function FaceScanCamera({ onScan, ...camera }: FaceScanCameraProps) {
   const { t } = useTranslation('camera');
   const [isScanned, setIsScanned] = useState(false);
   const { hint, advise } = useFaceHint(t(isScanned ? 'scanned' : 'holdStill'));
   const current = useRef(NO_TRACK);
 
   function follow({ sighting }: FrameReading) {
-    const before = current.current;
-    const { track, scan } = followFace(before, sighting, {
+    const { track, scan } = followFace(current.current, sighting, {
       now: performance.now(),
       paused: camera.paused,
     });
     current.current = track;
     advise(sighting.advice);
     setIsScanned(track.scanned !== null && track.frames.length === 0);
-    if (before.scanned && !track.scanned) {
-      onFaceLeft?.();
-    }
     if (scan) {
       onScan({ vector: scan, modelId: FACE_MODEL_ID });
     }

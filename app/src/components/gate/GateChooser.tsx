@@ -1,7 +1,7 @@
-import { DoorOpen } from 'lucide-react-native';
+import { DoorOpen, MapPin } from 'lucide-react-native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, IconButton, ListRow, OptionSheet, QueryView, SectionHeading } from '..';
-import { useState } from 'react';
 import { useChosenGate } from '../../hooks/useChosenGate';
 
 /** The body of a page that cannot start until the guard says where they stand. */
@@ -34,7 +34,7 @@ export function ChangeGateButton() {
   }
   return (
     <>
-      <IconButton icon={DoorOpen} label={t('changeGate')} onPress={() => setOpen(true)} />
+      <IconButton icon={MapPin} label={t('changeGate')} onPress={() => setOpen(true)} />
       <OptionSheet
         visible={open}
         title={t('whichGate')}

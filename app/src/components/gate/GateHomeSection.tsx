@@ -1,53 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
 import type { GateRoster } from '@school-safety/core/matching';
-import { DoorOpen, ScanFace } from 'lucide-react-native';
+import { DoorOpen, ScanFace, ShieldCheck } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, IconDisc, Row, Stack, Text } from '..';
-import { useTimeFormat } from '../../hooks';
+import { Badge, Button, Card, IconDisc, QueryView, Row, Stack, Text } from '..';
+import { useTimeFormat, useToday } from '../../hooks';
 import { useChosenGate } from '../../hooks/useChosenGate';
 import { useGateDirection } from '../../hooks/useGateDirection';
 import { useGateRoster } from '../../hooks/useGateRoster';
 import { DIRECTION_ICONS } from '../../hooks/usePassingSummary';
-import { describeError } from '../../services/api';
 import { SyncBadge } from '../sync/SyncBadge';
 
 /** Opening Home is enough to ready a guard's phone for a morning without a network. */
 export function GateHomeSection() {
-  const { t } = useTranslation(['gate', 'common']);
-  const navigation = useNavigation();
-  const { dayAndTime } = useTimeFormat();
+  const roster = useGateRoster();
+  return (
+    <QueryView query={{ ...roster, error: roster.data ? undefined : roster.error }}>
+      {data => <GateCard roster={data} />}
+    </QueryView>
+  );
+}
+
+function GateCard({ roster }: { roster: GateRoster }) {
+  const { t } = useTranslation(['gate', 'pickup']);
+  const { navigate } = useNavigation();
+  const { time, dayAndTime, dayOf } = useTimeFormat();
   const { gate } = useChosenGate();
-  const { data: roster, error } = useGateRoster();
+  const { direction } = useGateDirection(roster.calendar);
+  const { fetchedAt, students } = roster;
+  const savedAt = dayOf(fetchedAt) === useToday() ? time(fetchedAt) : dayAndTime(fetchedAt);
   return (
     <Card>
       <Row gap="md">
         <IconDisc icon={DoorOpen} />
         <Stack grow gap="xs">
           <Text variant="heading">{gate?.name ?? t('home.title')}</Text>
-          {roster && <DirectionBadge calendar={roster.calendar} />}
+          <Badge
+            tone="good"
+            icon={DIRECTION_ICONS[direction]}
+            label={t(`direction.${direction}`)}
+          />
         </Stack>
         <SyncBadge />
       </Row>
-      <Text variant="caption" muted>
-        {roster
-          ? t('home.roster', { count: roster.students.length, time: dayAndTime(roster.fetchedAt) })
-          : error
-            ? describeError(error)
-            : t('common:loading')}
+      {direction === 'entry' ? (
+        <Button icon={ScanFace} label={t('home.open')} onPress={() => navigate('Scanner')} />
+      ) : (
+        <Button
+          icon={ShieldCheck}
+          label={t('pickup:verify.title')}
+          onPress={() => navigate('VerifyPickup')}
+        />
+      )}
+      <Text variant="caption" muted centered>
+        {t('home.roster', { count: students.length, time: savedAt })}
       </Text>
-      <Button
-        icon={ScanFace}
-        label={t('home.open')}
-        onPress={() => navigation.navigate('Scanner')}
-      />
     </Card>
-  );
-}
-
-function DirectionBadge({ calendar }: Pick<GateRoster, 'calendar'>) {
-  const { t } = useTranslation('gate');
-  const { direction } = useGateDirection(calendar);
-  return (
-    <Badge tone="good" icon={DIRECTION_ICONS[direction]} label={t(`direction.${direction}`)} />
   );
 }

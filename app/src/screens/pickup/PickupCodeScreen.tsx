@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { SECOND } from '@school-safety/core/common';
 import { QrCode } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
@@ -5,12 +6,15 @@ import { Chips, EmptyState, Page, QueryView } from '../../components';
 import { CodeCard } from '../../components/pickup/family/CodeCard';
 import { usePolling } from '../../hooks';
 import { isUnreachable } from '../../services/api';
+import { keepAwake } from '../../services/device/keep-awake';
 import { useOwnPickupsQuery } from '../../services/pickup/pickup-api';
 import type { ScreenProps } from '../../types/navigation';
 
 export function PickupCodeScreen({ navigation, route }: ScreenProps<'PickupCode'>) {
   const { t } = useTranslation('pickup');
   const query = useOwnPickupsQuery(undefined, usePolling(30 * SECOND));
+  // The code must still be lit when its holder reaches the front of the queue.
+  useFocusEffect(keepAwake);
   const pickups = query.currentData ?? [];
   const wanted = route.params?.studentId ?? pickups[0]?.studentId;
   const pickup = pickups.find(({ studentId }) => studentId === wanted);

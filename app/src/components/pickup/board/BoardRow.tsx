@@ -32,17 +32,17 @@ function Summary({ child }: { child: BoardChild }) {
     <Row gap="md">
       <Avatar name={name} photoUrl={child.photoUrl} />
       <Stack grow gap="xs">
+        <Text variant="strong">{name}</Text>
         <Row wrap>
-          <Text variant="strong">{name}</Text>
           {!(child.uncollected && child.status === 'released') && (
             <StatusBadge status={child.status} />
           )}
           {child.uncollected && <Badge tone="danger" label={t('board.uncollected')} />}
           {handover?.offline && <Badge label={t('method.offline')} />}
+          <Text variant="caption" muted>
+            {className} · {about}
+          </Text>
         </Row>
-        <Text variant="caption" muted>
-          {className} · {about}
-        </Text>
       </Stack>
     </Row>
   );

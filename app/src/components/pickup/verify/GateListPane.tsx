@@ -2,20 +2,22 @@ import { MINUTE } from '@school-safety/core/common';
 import { searchOver } from '@school-safety/core/matching';
 import { barOf, isInQueue } from '@school-safety/core/pickup';
 import { SearchX, UserRoundX } from 'lucide-react-native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Avatar,
   Badge,
+  Banner,
   EmptyState,
   List,
   ListRow,
   QueryView,
   SearchField,
   Sheet,
+  Stack,
   Text,
 } from '../..';
-import { useNow, useTimeFormat, useToday } from '../../../hooks';
+import { useNow, useOnline, useTimeFormat, useToday } from '../../../hooks';
 import { useGateList } from '../../../hooks/useGateList';
 import type { PickupDesk } from '../../../hooks/usePickupDesk';
 import { useAppSelector } from '../../../redux/hooks';
@@ -32,25 +34,33 @@ const STALE_AFTER_MINUTES = 5;
 
 type OnPick = PickupDesk['pick'];
 
-export function GateListPane({ onPick }: { onPick: OnPick }) {
+interface GateListPaneProps {
+  onPick: OnPick;
+  /** Told whether the guard is part-way through finding someone. */
+  onBrowse: (isBrowsing: boolean) => void;
+}
+
+export function GateListPane(props: GateListPaneProps) {
   const query = useGateList();
   // The list states its own age, so a failed refresh needs no banner.
   const error = query.currentData && isUnreachable(query.error) ? undefined : query.error;
   return (
-    <QueryView query={{ ...query, error }}>
-      {list => <Children list={list} onPick={onPick} />}
-    </QueryView>
+    <QueryView query={{ ...query, error }}>{list => <Children list={list} {...props} />}</QueryView>
   );
 }
 
-function Children({ list, onPick }: { list: HeldList; onPick: OnPick }) {
+function Children({ list, onPick, onBrowse }: GateListPaneProps & { list: HeldList }) {
   const { t } = useTranslation(['pickup', 'common']);
   const format = useTimeFormat();
   const today = useToday();
   const minutes = Math.max(0, Math.floor((useNow().getTime() - Date.parse(list.madeAt)) / MINUTE));
   const pending = useAppSelector(selectPending);
+  const online = useOnline();
   const [typed, setTyped] = useState('');
   const [openId, setOpenId] = useState<string>();
+
+  const isBrowsing = typed !== '' || openId !== undefined;
+  useEffect(() => onBrowse(isBrowsing), [isBrowsing, onBrowse]);
 
   const children = useMemo(() => {
     const all = childrenAtGate(list, pending, today, format.dayOf);
@@ -65,12 +75,21 @@ function Children({ list, onPick }: { list: HeldList; onPick: OnPick }) {
   return (
     <>
       <SearchField value={typed} onChangeText={setTyped} />
-      <Text variant="caption" muted tone={minutes >= STALE_AFTER_MINUTES ? 'warning' : undefined}>
-        {list.day === today
-          ? t('list.age', { time: format.time(list.madeAt), count: minutes })
-          : t('list.notToday', { time: format.dayAndTime(list.madeAt) })}
-      </Text>
       <List
+        ListHeaderComponent={
+          <Stack gap="sm">
+            {!online && !typed && <Banner tone="warning" message={t('verify.offline')} />}
+            <Text
+              variant="caption"
+              muted
+              tone={minutes >= STALE_AFTER_MINUTES ? 'warning' : undefined}
+            >
+              {list.day === today
+                ? t('list.age', { time: format.time(list.madeAt), count: minutes })
+                : t('list.notToday', { time: format.dayAndTime(list.madeAt) })}
+            </Text>
+          </Stack>
+        }
         data={search(typed)}
         keyExtractor={child => child.studentId}
         ListEmptyComponent={<EmptyState icon={SearchX} title={t('common:nothingFound')} />}

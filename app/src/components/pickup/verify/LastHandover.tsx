@@ -1,47 +1,66 @@
 import type { HandedOver } from '@school-safety/core/pickup';
-import { CircleCheck } from 'lucide-react-native';
+import { CircleCheck, Undo2 } from 'lucide-react-native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ListRow } from '../..';
+import { StyleSheet } from 'react-native';
+import { IconButton, ListRow, Row, Sheet, Stack, Text } from '../..';
 import { useTimeFormat } from '../../../hooks';
+import { radius, spacing, useTheme } from '../../../themes';
 import { UndoSheet } from '../UndoSheet';
 
-/** Stays until the next scan and needs no tap, so the queue keeps moving. */
+/**
+ * Stays until the next scan and needs no tap, so the queue keeps moving. It is one strip however
+ * many siblings went, which leaves room for the camera.
+ */
 export function LastHandover({ handover: { at, collector, children } }: { handover: HandedOver }) {
   const { t } = useTranslation('pickup');
   const { time } = useTimeFormat();
+  const { solid, onSolid: color } = useTheme().tones.good;
   const [standing, setStanding] = useState(children);
-  const [undoing, setUndoing] = useState<HandedOver['children'][number]>();
+  const [undoing, setUndoing] = useState<HandedOver['children'][number] | 'asking'>();
+  const close = () => setUndoing(undefined);
+  const names = standing.map(child => child.name).join(', ');
   if (standing.length === 0) {
     return null;
   }
   return (
-    <Card rows tone="good">
-      {standing.map(child => (
-        <ListRow
-          key={child.studentId}
-          icon={CircleCheck}
-          tone="good"
-          title={child.name}
-          subtitle={t('handedTo', { name: collector.name, time: time(at) })}
-          trailing={
-            <Button
-              variant="quiet"
-              compact
-              label={t('undo.action')}
-              accessibilityLabel={`${t('undo.action')}: ${child.name}`}
-              onPress={() => setUndoing(child)}
-            />
-          }
+    <>
+      <Row role="status" style={[styles.strip, { backgroundColor: solid }]}>
+        <CircleCheck size={28} color={color} />
+        <Stack grow gap="none">
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.2} style={{ color }}>
+            {names}
+          </Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.2} style={{ color }}>
+            {t('handedTo', { name: collector.name, time: time(at) })}
+          </Text>
+        </Stack>
+        <IconButton
+          filled
+          icon={Undo2}
+          label={`${t('undo.action')}: ${names}`}
+          onPress={() => setUndoing(standing.length > 1 ? 'asking' : standing[0])}
         />
-      ))}
-      {undoing && (
+      </Row>
+      <Sheet visible={undoing === 'asking'} title={t('undo.title')} onClose={close}>
+        {standing.map(child => (
+          <ListRow
+            key={child.studentId}
+            icon={Undo2}
+            title={child.name}
+            onPress={() => setUndoing(child)}
+          />
+        ))}
+      </Sheet>
+      {typeof undoing === 'object' && (
         <UndoSheet
           {...undoing}
           onUndone={() => setStanding(standing.filter(child => child !== undoing))}
-          onClose={() => setUndoing(undefined)}
+          onClose={close}
         />
       )}
-    </Card>
+    </>
   );
 }
+
+const styles = StyleSheet.create({ strip: { padding: spacing.md, borderRadius: radius.card } });

@@ -17,19 +17,22 @@ export function PickupDeskView({ gateId }: { gateId: string }) {
   const desk = usePickupDesk(gateId);
   const online = useOnline();
   const [chosen, setChosen] = useState<ProofWay>('qr');
-  const way = online ? chosen : 'list';
+  // A link that comes and goes must not take the list from under the guard's finger.
+  const [isBrowsing, setBrowsing] = useState(false);
+  const way = online && !isBrowsing ? chosen : 'list';
   const { step } = desk;
   useFocusEffect(keepAwake);
 
   function choose(next: ProofWay) {
     setChosen(next);
+    setBrowsing(false);
     desk.finish();
   }
   const toList = { label: t('verify.useList'), onPress: () => choose('list') };
 
   return (
     <>
-      {online ? (
+      {online && (
         <Chips
           label={t('verify.way')}
           hideLabel
@@ -38,8 +41,6 @@ export function PickupDeskView({ gateId }: { gateId: string }) {
           value={way}
           onChange={choose}
         />
-      ) : (
-        <Banner tone="warning" message={t('verify.offline')} />
       )}
       {step.name === 'looking' && <Banner message={t('verify.looking')} />}
       {step.name === 'ready' && step.failure && online && (
@@ -50,7 +51,7 @@ export function PickupDeskView({ gateId }: { gateId: string }) {
         />
       )}
       {step.name === 'ready' && step.last && <LastHandover handover={step.last} />}
-      <ProofPane way={way} desk={desk} />
+      <ProofPane way={way} desk={desk} onBrowse={setBrowsing} />
 
       {step.name === 'deciding' && <CheckSheet desk={desk} check={step.check} proof={step.proof} />}
       {step.name === 'decidingOffline' && (

@@ -12,7 +12,13 @@ import { GateListPane } from './GateListPane';
 export const PROOF_WAYS = ['qr', 'digits', 'face', 'list'] as const;
 export type ProofWay = (typeof PROOF_WAYS)[number];
 
-export function ProofPane({ way, desk }: { way: ProofWay; desk: PickupDesk }) {
+interface ProofPaneProps {
+  way: ProofWay;
+  desk: PickupDesk;
+  onBrowse: (isBrowsing: boolean) => void;
+}
+
+export function ProofPane({ way, desk, onBrowse }: ProofPaneProps) {
   const paused = desk.step.name !== 'ready';
 
   function readQr(text: string) {
@@ -21,7 +27,7 @@ export function ProofPane({ way, desk }: { way: ProofWay; desk: PickupDesk }) {
   }
 
   if (way === 'list') {
-    return <GateListPane onPick={desk.pick} />;
+    return <GateListPane onPick={desk.pick} onBrowse={onBrowse} />;
   }
   if (way === 'digits') {
     // Mounted afresh for each try, so the boxes are empty and the keypad is up.
