@@ -133,6 +133,9 @@ test("the camera reads the QR from a parent's screen, which shows it with no net
   await parent.route(/\/(me|inbox|students)\b/, route => route.abort());
   await parent.reload();
   expect(await openOwnCode(parent)).toBe(digits);
+  // Or else the strip comes and goes, and moves the QR while its picture is taken.
+  await parent.context().setOffline(true);
+  await expect(shown(parent, 'No connection')).toBeVisible();
   await screenshot(parent, 'code-light');
 
   const { page: guard, camera } = await openDesk(openApp, day.guard);

@@ -27,7 +27,7 @@ export function RefusalSheet({
     >
       <Verdict
         icon={isStop ? Hand : Ban}
-        tone={isStop ? 'warning' : 'danger'}
+        tone={isStop ? 'neutral' : 'danger'}
         title={t(isStop ? 'refused.stop' : 'refused.title')}
         message={isStop ? t('refused.stopMessage') : t(`reason.${reason}`)}
       />
