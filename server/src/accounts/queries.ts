@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Reader } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { Recipient } from '../platform/push/define-notice';
-import { anyOf } from '../platform/sql';
+import { anyOf, notFound } from '../platform/sql';
 
 /** The columns of a `Recipient`, for any query that joins `users`. */
 export const RECIPIENT_COLUMNS = ['users.id as userId', 'users.phone', 'users.language'] as const;
@@ -27,14 +27,13 @@ export async function userIdsOf(
   return new Map(users.map(user => [user.phone, user.id]));
 }
 
-export async function userIdOf({ db, now }: Reader, phone: string): Promise<string> {
-  const user = await db
-    .insertInto('users')
-    .values({ phone, createdAt: now })
-    .onConflict(conflict => conflict.column('phone').doUpdateSet({ phone }))
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  return user.id;
+/** It locks no known account: that would hold up, or deadlock with, every notice to the person. */
+export async function userIdOf(reader: Reader, phone: string): Promise<string> {
+  const userId = (await userIdsOf(reader, [phone])).get(phone);
+  if (!userId) {
+    throw notFound();
+  }
+  return userId;
 }
 
 export const recipientsById = (db: Db, userIds: string[]): Promise<Recipient[]> =>

@@ -1,7 +1,7 @@
 import { DAY, HOUR, after } from '@school-safety/core/common';
 import { erasePings } from '../locations/pings';
 import type { Sweep } from '../platform/feature';
-import { transact, type Work } from '../platform/work';
+import { transactEach, type Work } from '../platform/work';
 
 // Long enough that the last place of someone missing stays with those looking for them.
 const LONGEST_OPEN = 7 * DAY;
@@ -30,8 +30,6 @@ export const alertExpiry: Sweep = {
       .where('resolvedAt', 'is', null)
       .where('createdAt', '<=', after(ctx.clock.now(), -LONGEST_OPEN))
       .execute();
-    for (const { id } of forgotten) {
-      await transact(ctx, work => closeAlert(work, id));
-    }
+    await transactEach(ctx, forgotten, (work, { id }) => closeAlert(work, id));
   },
 };

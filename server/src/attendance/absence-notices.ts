@@ -6,7 +6,7 @@ import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import type { StaffCaller } from '../platform/http/route';
 import { anyOf } from '../platform/sql';
-import { transact, type Work } from '../platform/work';
+import { transactEach, transact, type Work } from '../platform/work';
 import { guardiansByStudent, subjectOf } from './announce';
 import { lockStudents } from './ledger-queries';
 import { absent } from './notices';
@@ -75,11 +75,9 @@ export const absenceNotices: Sweep = {
       .select(['id', 'timeZone'])
       .where('id', 'in', due)
       .execute();
-    for (const { id, timeZone } of schools) {
-      await transact(ctx, work => sendAbsenceNotices(work, id, timeZone)).catch((err: unknown) =>
-        ctx.log.error({ err, schoolId: id }, 'absence notices could not be sent'),
-      );
-    }
+    await transactEach(ctx, schools, (work, { id, timeZone }) =>
+      sendAbsenceNotices(work, id, timeZone),
+    );
   },
 };
 

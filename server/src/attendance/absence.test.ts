@@ -1,5 +1,6 @@
 import { attendanceApi, calendarApi } from '@school-safety/core/attendance';
 import { schoolsApi } from '@school-safety/core/schools';
+import { studentsApi } from '@school-safety/core/students';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { openMorning } from '../testing/attendance';
 import { createWorld } from '../testing/world';
@@ -11,6 +12,19 @@ afterAll(() => world.close());
 const today = () => ({ fromDay: world.today, toDay: world.today });
 
 describe('the cut-off', () => {
+  it('spares a student who is readmitted after the start, for that day', async () => {
+    const { school, studentId, dayOn, heard } = await openMorning(world);
+    const withdraw = on =>
+      school.admin.call(studentsApi.withdraw, { params: { studentId }, body: { on } });
+    await withdraw(world.today);
+    await world.setTime('11:00');
+    await withdraw(null);
+    await world.setTime('11:01');
+    expect([(await dayOn()).status, await heard()]).toEqual(['expected', []]);
+    await world.setTime(world.at('09:00', '2027-01-08'));
+    expect(await heard()).toEqual(['absent']);
+  });
+
   it('marks absent at start + 60 minutes, and tells the primary guardian once', async () => {
     const { school, studentId, parent, dayOn, heard } = await openMorning(world);
     const father = await school.addGuardian(studentId, undefined, 'Raj Sharma', 'father');

@@ -13,7 +13,7 @@ import { sql } from 'kysely';
 import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import { chunksOf } from '../platform/sql';
-import { transact, type Work } from '../platform/work';
+import { transactEach, type Work } from '../platform/work';
 import { staffOf } from '../schools/queries';
 import { onRoll } from '../students/queries';
 import { rederive } from './ledger';
@@ -195,11 +195,7 @@ export const schoolDays: Sweep = {
       if (due.length === 0) {
         return;
       }
-      for (const key of due) {
-        await transact(ctx, work => settleDay(work, key)).catch((err: unknown) =>
-          ctx.log.error({ err, ...key }, 'a school day could not be settled'),
-        );
-      }
+      await transactEach(ctx, due, settleDay);
     }
   },
 };

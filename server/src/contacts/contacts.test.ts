@@ -1,4 +1,5 @@
 import { contactsApi as api } from '@school-safety/core/contacts';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createWorld } from '../testing/world';
 
@@ -43,4 +44,17 @@ test('only its owner changes a contact, and not to a number in use or their own'
   expect(await change(owner, '9000000001')).toMatchObject({ name: 'Didi', phone: '+919000000001' });
   await owner.call(api.remove, { params });
   expect((await owner.call(api.list)).contacts).toEqual([second]);
+});
+
+test('adding a known number writes nothing to its account, whose lock could deadlock', async () => {
+  const [owner, other] = [await world.signIn(), await world.signIn()];
+  const version = () =>
+    world.db
+      .selectFrom('users')
+      .select(sql`xmin::text`.as('version'))
+      .where('id', '=', other.id)
+      .execute();
+  const before = await version();
+  await add(owner, other.phone);
+  expect(await version()).toEqual(before);
 });

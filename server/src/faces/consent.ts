@@ -8,7 +8,7 @@ import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import type { Caller } from '../platform/http/route';
 import { notFound } from '../platform/sql';
-import { transact, type Work } from '../platform/work';
+import { transactEach, type Work } from '../platform/work';
 import { staffOf } from '../schools/queries';
 import { lockStudent, type AccessedStudent } from '../students/access';
 import { changeFace } from './change-face';
@@ -173,10 +173,9 @@ export const leaversFaces: Sweep = {
       .where('withdrawnOn', 'is not', null)
       .where('faceStatus', '<>', 'none')
       .execute();
-    for (const student of leaving) {
-      if (hasLeft(student, dayOf(ctx.clock.now(), student.timeZone))) {
-        await transact(ctx, work => forgetStudentFace(work, student.id, null));
-      }
-    }
+    const left = leaving.filter(student =>
+      hasLeft(student, dayOf(ctx.clock.now(), student.timeZone)),
+    );
+    await transactEach(ctx, left, (work, { id }) => forgetStudentFace(work, id, null));
   },
 };

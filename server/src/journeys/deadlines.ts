@@ -6,7 +6,7 @@ import { raisePersonalAlert } from '../alerts/raise';
 import { erasePings, newestFix } from '../locations/pings';
 import type { Tables } from '../platform/database/tables';
 import type { Sweep } from '../platform/feature';
-import { transact, type Work } from '../platform/work';
+import { transactEach, type Work } from '../platform/work';
 import { checkAsked, escalated } from './notices';
 
 const ENDED_JOURNEY_LIFE = 30 * DAY;
@@ -72,20 +72,17 @@ export const journeyDeadlines: Sweep = {
       .where('dueAt', '<=', ctx.clock.now())
       .orderBy('dueAt')
       .execute();
-    for (const { id } of due) {
-      // A transaction each, so that one failure holds up nobody else's SOS.
-      await transact(ctx, async work => {
-        const journey = await work.db
-          .selectFrom('journeys')
-          .selectAll()
-          .where('id', '=', id)
-          .where('dueAt', '<=', work.now)
-          .$narrowType<Pick<UnderWay, 'routePolyline' | 'progress' | 'dueAt'>>()
-          .forNoKeyUpdate()
-          .executeTakeFirst();
-        return journey && keepDeadline(work, journey);
-      }).catch(err => ctx.log.error({ err, journeyId: id }, 'journey deadline failed'));
-    }
+    await transactEach(ctx, due, async (work, { id }) => {
+      const journey = await work.db
+        .selectFrom('journeys')
+        .selectAll()
+        .where('id', '=', id)
+        .where('dueAt', '<=', work.now)
+        .$narrowType<Pick<UnderWay, 'routePolyline' | 'progress' | 'dueAt'>>()
+        .forNoKeyUpdate()
+        .executeTakeFirst();
+      return journey && keepDeadline(work, journey);
+    });
   },
 };
 

@@ -129,3 +129,26 @@ test('a retried start is one journey, and a second or a past arrival is refused'
     start({ clientId: 'other', expectedArrival: world.now.toISOString() }),
   ).rejects.toMatchObject({ code: 'arrival_out_of_range' });
 });
+
+test('a trail keeps only its newest fix, however many arrive', async () => {
+  const { start, params, ping } = await setOut();
+  await ping(start);
+  await ping(northOf(start, 100));
+  await ping({ ...start, at: after(world.now, -MINUTE).toISOString() });
+  const trail = world.db.selectFrom('locationPings').where('journeyId', '=', params.journeyId);
+  expect(await trail.select(['lat', 'lng']).execute()).toEqual([northOf(start, 100)]);
+});
+
+test('a call with the JSON type and no body is a call with no body', async () => {
+  const { owner, params } = await setOut();
+  const authorization = `Bearer ${owner.tokens.accessToken}`;
+  const arrive = payload =>
+    world.app.http.inject({
+      method: 'POST',
+      url: `/journeys/${params.journeyId}/arrive`,
+      headers: { authorization, 'content-type': 'application/json' },
+      payload,
+    });
+  expect((await arrive('{')).statusCode).toBe(400);
+  expect((await arrive('')).json()).toMatchObject({ state: 'arrived' });
+});

@@ -9,10 +9,23 @@ type Trail = 'alertId' | 'journeyId';
 /** Twenty times the rate at which the app pings. */
 export const PING_ROUTE: RouteOptions = { limit: { count: 120, windowMs: MINUTE } };
 
+/** Only the newest fix is ever read, so no other is kept. The alert or journey must be locked. */
 export async function addPing(db: Db, trail: Trail, id: string, fix: Fix): Promise<void> {
   await db
     .insertInto('locationPings')
     .values({ ...fix, at: new Date(fix.at), [trail]: id })
+    .execute();
+  const newest = db
+    .selectFrom('locationPings')
+    .select('position')
+    .where(trail, '=', id)
+    .orderBy('at', 'desc')
+    .orderBy('position', 'desc')
+    .limit(1);
+  await db
+    .deleteFrom('locationPings')
+    .where(trail, '=', id)
+    .where('position', '<>', newest)
     .execute();
 }
 

@@ -4,6 +4,7 @@ import { attendanceApi } from '@school-safety/core/attendance';
 import { MINUTE } from '@school-safety/core/common';
 import { NO_BATCH, pickupApi } from '@school-safety/core/pickup';
 import { studentsApi } from '@school-safety/core/students';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { openAfternoon } from '../testing/pickup';
 import { createWorld, type World } from '../testing/world';
@@ -214,4 +215,15 @@ test('an uncollected alert closes when the child leaves in any other way', async
   await school.admin.call(studentsApi.update, { params: { studentId }, body: { goesHome: 'bus' } });
   await scan('exit');
   expect(await open()).toEqual([]);
+});
+
+test('a school whose reminder fails holds up no other', async () => {
+  const [broken, sound] = [await openAfternoon(world), await openAfternoon(world)];
+  await Promise.all([broken.release(), sound.release()]);
+  await sound.heard();
+  await sql`alter table notices add constraint broken
+    check (school_id <> ${sql.lit(broken.school.id)}) not valid`.execute(world.db);
+  await world.setTime('14:30');
+  await sql`alter table notices drop constraint broken`.execute(world.db);
+  expect(await sound.heard()).toEqual(['pickup_reminder']);
 });

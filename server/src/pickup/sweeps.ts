@@ -5,7 +5,7 @@ import { raiseSchoolAlert } from '../alerts/school-alerts';
 import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import { anyOf } from '../platform/sql';
-import { transact } from '../platform/work';
+import { transactEach } from '../platform/work';
 import { staffOf } from '../schools/queries';
 import { idsOf, type Child } from './children';
 import { stillUncollected, uncollectedAtSchool } from './notices';
@@ -28,13 +28,11 @@ async function sweepSessions(
     .where(condition(ctx.clock.now()))
     .groupBy(['schoolId', 'day'])
     .execute();
-  for (const { schoolId, day, studentIds } of due) {
-    await transact(ctx, async work => {
-      const shift = await shiftOf(work, schoolId, day, null);
-      const stillDue = shift.withdrawnToo.where(condition(work.now));
-      await job(shift, await lockChildren(shift, studentIds, stillDue));
-    });
-  }
+  await transactEach(ctx, due, async (work, { schoolId, day, studentIds }) => {
+    const shift = await shiftOf(work, schoolId, day, null);
+    const stillDue = shift.withdrawnToo.where(condition(work.now));
+    await job(shift, await lockChildren(shift, studentIds, stillDue));
+  });
 }
 
 const lapseChecks: Sweep = {

@@ -28,3 +28,16 @@ export async function transact<Result>(
   effects.forEach(effect => effect(ctx));
   return result;
 }
+
+/** For sweeps: a transaction for each item, so that one that fails is logged and stops no other. */
+export async function transactEach<Item>(
+  ctx: Context,
+  items: Item[],
+  job: (work: Work, item: Item) => Promise<unknown>,
+): Promise<void> {
+  for (const item of items) {
+    await transact(ctx, work => job(work, item)).catch((err: unknown) =>
+      ctx.log.error({ err, item }, 'a sweep failed on one item'),
+    );
+  }
+}

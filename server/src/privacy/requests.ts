@@ -5,7 +5,7 @@ import { readMe } from '../accounts/profile';
 import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import type { Caller } from '../platform/http/route';
-import { transact } from '../platform/work';
+import { transactEach, transact } from '../platform/work';
 import { hasOtherAdmin } from '../schools/staff';
 import { eraseAccount, warnOfChildrenLeftAlone } from './erase-account';
 import { deletionRequested } from './notices';
@@ -51,8 +51,6 @@ export const dueErasures: Sweep = {
       .select('id')
       .where('deletionRequestedAt', '<=', after(ctx.clock.now(), -DELETION_GRACE))
       .execute();
-    for (const { id } of due) {
-      await transact(ctx, work => eraseAccount(work, id));
-    }
+    await transactEach(ctx, due, (work, { id }) => eraseAccount(work, id));
   },
 };

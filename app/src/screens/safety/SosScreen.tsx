@@ -31,7 +31,13 @@ export function SosScreen({ navigation }: ScreenProps<'Sos'>) {
     <Page title={t('common:sos')} onBack={cancel}>
       <Countdown
         onZero={raise}
-        message={t(hasNoContacts && !staff && !studentId ? 'sos.nobodyToTell' : 'sos.willTell')}
+        message={t(
+          studentId && !staff
+            ? 'sos.willTellGuardians'
+            : hasNoContacts && !staff
+              ? 'sos.nobodyToTell'
+              : 'sos.willTell',
+        )}
       />
       <Button label={t('sos.cancel')} onPress={cancel} />
       <EmergencyCallButton />

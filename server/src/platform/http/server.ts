@@ -50,6 +50,13 @@ export async function createHttpServer(
     frameworkErrors: sendProblem,
   }) as unknown as FastifyInstance;
 
+  // Many clients name the JSON type on every call, even one with no body.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null, {}) : parseJson(request, body, done)),
+  );
   http.setValidatorCompiler(validatorCompiler);
   http.setSerializerCompiler<z.ZodType>(serializerOf);
   http.setErrorHandler(sendProblem);
