@@ -3,7 +3,10 @@ import type { Context } from './context';
 import { isUnavailable } from './database';
 
 const MOST_IN_A_BATCH = 100;
-/** The longest that a call waits for the batch before it, in milliseconds. */
+/**
+ * How long a call waits for the batch before it, in milliseconds, for each batch under way: one
+ * that is stuck delays little, and a slow database gets larger batches and not more of them.
+ */
 const PATIENCE = 20;
 
 /** When calls come thick, batches start at least this far apart, so that more of them share one. */
@@ -21,6 +24,7 @@ interface Call<Item, Result> {
 class Batcher<Item, Result> {
   private readonly waiting: Call<Item, Result>[] = [];
   private busy = false;
+  private underWay = 0;
 
   constructor(private readonly run: (items: Item[]) => Promise<Result[]>) {}
 
@@ -43,8 +47,11 @@ class Batcher<Item, Result> {
     const calls = this.waiting.splice(0, MOST_IN_A_BATCH);
     const settled = Promise.all([this.settle(calls), calls.length > 1 && sleep(SPACING)]);
     await new Promise(moveOn => {
-      const timer = setTimeout(moveOn, PATIENCE);
-      void settled.then(() => moveOn(clearTimeout(timer)));
+      const timer = setTimeout(moveOn, PATIENCE * ++this.underWay);
+      void settled.then(() => {
+ this.underWay--;
+ moveOn(clearTimeout(timer));
+});
     });
     this.busy = false;
     this.startSoon();
