@@ -49,9 +49,9 @@ class Batcher<Item, Result> {
     await new Promise(moveOn => {
       const timer = setTimeout(moveOn, PATIENCE * ++this.underWay);
       void settled.then(() => {
- this.underWay--;
- moveOn(clearTimeout(timer));
-});
+        this.underWay--;
+        moveOn(clearTimeout(timer));
+      });
     });
     this.busy = false;
     this.startSoon();
