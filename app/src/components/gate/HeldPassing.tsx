@@ -119,5 +119,11 @@ function Panel({ passing: { student }, children, ...verdict }: PanelProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingBottom: sizes.tabBarRise + spacing.md },
+  // Clear of a stop's toast above, and of a thumb on its way to "Pick by hand" below.
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: sizes.tabBarRise + spacing.md,
+  },
 });

@@ -30,7 +30,7 @@ export function Verdict({ tone, icon: Icon, title, message, person }: VerdictPro
         <Row gap="md">
           <Avatar name={person.name} photoUrl={person.photoUrl} size={88} />
           <Stack grow gap="none">
-            <Text variant="heading" maxFontSizeMultiplier={TITLE_GROWTH} style={{ color }}>
+            <Text variant="title" maxFontSizeMultiplier={1.1} style={{ color }}>
               {person.name}
             </Text>
             <Text variant="strong" style={{ color }}>

@@ -1,12 +1,16 @@
+import { SECOND } from '@school-safety/core/common';
 import type { HandedOver } from '@school-safety/core/pickup';
 import { CircleCheck, Undo2 } from 'lucide-react-native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton, ListRow, Row, Sheet, Stack, Text } from '../..';
 import { useTimeFormat } from '../../../hooks';
 import { radius, spacing, useTheme } from '../../../themes';
 import { UndoSheet } from '../UndoSheet';
+
+/** Left green, it would pass for the approval of the next person, whose code was not read. */
+const GREEN_FOR = 8 * SECOND;
 
 /**
  * Stays until the next scan and needs no tap, so the queue keeps moving. It is one strip however
@@ -15,17 +19,27 @@ import { UndoSheet } from '../UndoSheet';
 export function LastHandover({ handover: { at, collector, children } }: { handover: HandedOver }) {
   const { t } = useTranslation('pickup');
   const { time } = useTimeFormat();
-  const { solid, onSolid: color } = useTheme().tones.good;
+  const { colors, tones } = useTheme();
+  const [isNew, setIsNew] = useState(true);
+  const [backgroundColor, color] = isNew
+    ? [tones.good.solid, tones.good.onSolid]
+    : [colors.raised, colors.text];
   const [standing, setStanding] = useState(children);
   const [undoing, setUndoing] = useState<HandedOver['children'][number] | 'asking'>();
   const close = () => setUndoing(undefined);
   const names = standing.map(child => child.name).join(', ');
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), GREEN_FOR);
+    return () => clearTimeout(timer);
+  }, []);
+
   if (standing.length === 0) {
     return null;
   }
   return (
     <>
-      <Row role="status" style={[styles.strip, { backgroundColor: solid }]}>
+      <Row role="status" style={[styles.strip, { backgroundColor }]}>
         <CircleCheck size={28} color={color} />
         <Stack grow gap="none">
           <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.2} style={{ color }}>
