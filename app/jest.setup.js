@@ -41,12 +41,21 @@ jest.mock('react-native-vision-camera', () => {
     Camera: 'Camera',
     CommonResolutions: { HD_4_3: { width: 768, height: 1024 } },
     HybridFrameConverter: { convertFrameToImage: jest.fn() },
+    VisionCamera: { createFrameOutput: options => options },
     useCameraDevice: jest.fn(() => device),
     useCameraDevices: jest.fn(() => [device]),
-    useFrameOutput: jest.fn(options => options),
     usePhotoOutput: jest.fn(options => options),
   };
 });
+jest.mock('react-native-vision-camera-worklets', () => ({
+  provider: {
+    createRuntimeForThread: () => ({
+      setOnFrameCallback: (output, onFrame) => {
+        output.onFrame = onFrame;
+      },
+    }),
+  },
+}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(options => options),
 }));

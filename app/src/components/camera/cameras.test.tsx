@@ -170,3 +170,11 @@ test('a device without a camera says so', async () => {
   await pass(5000);
   expect(screen.queryByText('No camera found')).not.toBeNull();
 });
+
+test('a scanner that has closed takes no more frames', async () => {
+  await open(<FaceScanCamera onScan={jest.fn()} />);
+  const [output] = camera().outputs;
+  expect(output.onFrame).toEqual(expect.any(Function));
+  screen.unmount();
+  expect(output.onFrame).toBeUndefined();
+});
