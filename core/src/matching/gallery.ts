@@ -58,8 +58,10 @@ export class Gallery {
     for (let row = 0; row < ownerIds.length; row++) {
       const score = scores[row] as number;
       if (score > floor && ownerIds[row] !== exceptOwnerId) {
-        best.push({ ownerId: ownerIds[row] as string, score });
-        best.sort((a, b) => b.score - a.score).splice(count);
+        let place = best.length;
+        while (place > 0 && (best[place - 1] as Candidate).score < score) place--;
+        best.splice(place, 0, { ownerId: ownerIds[row] as string, score });
+        if (best.length > count) best.pop();
         floor = best[count - 1]?.score ?? -Infinity;
       }
     }
@@ -79,7 +81,7 @@ function scoreRows(rows: Float32Array, probe: Float64Array, scores: Float64Array
     let f = 0;
     let g = 0;
     let h = 0;
-    for (let i = 0; i < probe.length; i++, at += LANES) {
+    for (let i = 0; i < probe.length; i++, at = (at + 8) | 0) {
       const x = probe[i] as number;
       a += x * (rows[at] as number);
       b += x * (rows[(at + 1) | 0] as number);

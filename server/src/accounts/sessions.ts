@@ -2,6 +2,7 @@ import type { Tokens } from '@school-safety/core/accounts';
 import { DAY, HOUR, MINUTE, after, commonProblems } from '@school-safety/core/common';
 import { batched } from '../platform/batched';
 import { readerOf, type Context, type Reader } from '../platform/context';
+import { compiledOnce } from '../platform/database/compiled-once';
 import type { Sweep } from '../platform/feature';
 import type { Caller } from '../platform/http/route';
 import { anyId } from '../platform/sql';
@@ -61,16 +62,19 @@ export async function refreshSession(ctx: Context, refreshToken: string): Promis
   return issueTokens(readerOf(ctx), { sid, gen: gen + 1 });
 }
 
-const readSession = batched(async ({ db }, ids: string[]) => {
-  const rows = await db
+const sessionsById = compiledOnce((db, ids: string[]) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .leftJoin('staff', 'staff.userId', 'users.id')
     .leftJoin('schools', 'schools.id', 'staff.schoolId')
     .select(['sessions.id', 'sessions.usedGeneration', 'sessions.userId', 'users.phone'])
     .select(['users.name', 'users.language', 'staff.schoolId', 'staff.role', 'schools.timeZone'])
-    .where('sessions.id', '=', anyId(ids))
-    .execute();
+    .where('sessions.id', '=', anyId(ids)),
+);
+
+const readSession = batched(async ({ db }, ids: string[]) => {
+  const rows = await sessionsById(db, ids);
   const byId = new Map(rows.map(row => [row.id, row]));
   return ids.map(id => byId.get(id));
 });

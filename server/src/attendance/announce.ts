@@ -79,7 +79,7 @@ function tell(work: Work, change: Change, guardians: Guardian[]): void {
       const corrects = news.kind === 'passed' ? undefined : subject;
       const was = news.kind === 'retimed' ? when(news.was) : '';
       const send = passageNotices[news.kind][news.direction];
-      send(work, readers, { ...values, was }, { ...about, subject, corrects });
+      send(work, readers, { was, ...values }, { subject, corrects, ...about });
     } else if (day === today && news.kind === 'marked_present') {
       markedPresent(work, readers, values, { ...about, subject: entry });
     } else if (day === today) {

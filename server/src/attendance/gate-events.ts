@@ -83,7 +83,7 @@ function enter(ledger: Ledger, timed: Timed, now: Date): Page | EventResult {
       return { outcome: 'ask', clientId, question, last: lastPassageOf(soFar) };
     }
   }
-  page.add({ ...common, type, source, confidence, confirmed });
+  page.add({ type, source, confidence, confirmed, ...common });
   return page;
 }
 

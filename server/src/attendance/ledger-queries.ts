@@ -2,6 +2,7 @@ import { SECOND, after } from '@school-safety/core/common';
 import { sql } from 'kysely';
 import type { Reader } from '../platform/context';
 import type { Db } from '../platform/database';
+import { compiledOnce } from '../platform/database/compiled-once';
 import { anyId } from '../platform/sql';
 import { calendarColumn, type Calendar } from './calendar-queries';
 import type { DayRow, StoredEvent } from './tables';
@@ -12,16 +13,19 @@ import type { DayRow, StoredEvent } from './tables';
 /** Scans at one gate would queue for its row if each of them wrote to it. */
 const GATE_CONTACT_PRECISION = 30 * SECOND;
 
-/** Makes work on these children take turns. Take it before any other lock. */
-export const lockStudents = (db: Db, schoolIds: string | string[], studentIds: string[]) =>
+const lockedStudents = compiledOnce((db, schoolIds: string[], studentIds: string[]) =>
   db
     .selectFrom('students')
     .select(['id', 'schoolId', 'name', 'classId', 'admittedOn', 'withdrawnOn', 'liveSince'])
     .where('id', '=', anyId(studentIds))
-    .where('schoolId', '=', anyId([schoolIds].flat()))
+    .where('schoolId', '=', anyId(schoolIds))
     .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+    .forNoKeyUpdate(),
+);
+
+/** Makes work on these children take turns. Take it before any other lock. */
+export const lockStudents = (db: Db, schoolIds: string | string[], studentIds: string[]) =>
+  lockedStudents(db, [schoolIds].flat(), studentIds);
 
 export type Pupil = Awaited<ReturnType<typeof lockStudents>>[number];
 

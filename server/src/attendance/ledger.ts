@@ -50,19 +50,21 @@ export class Page {
   /** An event whose clientId is known is a retry, and changes nothing. */
   add(event: NewEvent): void {
     if (!this.find(event.clientId)) {
-      const key = {
+      this.added.push({
         schoolId: this.student.schoolId,
         studentId: this.student.id,
         day: this.plan.day,
-      };
-      const blank = {
-        confirmed: false,
-        undoes: null,
-        gateId: null,
-        confidence: null,
-        reason: null,
-      };
-      this.added.push({ ...key, ...blank, ...event });
+        clientId: event.clientId,
+        type: event.type,
+        source: event.source,
+        at: event.at,
+        recordedBy: event.recordedBy,
+        confirmed: event.confirmed ?? false,
+        undoes: event.undoes ?? null,
+        gateId: event.gateId ?? null,
+        confidence: event.confidence ?? null,
+        reason: event.reason ?? null,
+      });
     }
   }
 

@@ -9,7 +9,7 @@ import { openTemplate } from './templates';
 
 /** Each takes about 650 bytes. Beyond this, the schools that scanned least recently make room. */
 const MOST_FACES_IN_MEMORY = 250_000;
-const OPENED_AT_A_TIME = 500;
+const OPENED_AT_A_TIME = 100;
 
 export interface TemplateListing {
   id: string;

@@ -8,6 +8,7 @@ import {
 import { hasLeft, isOnRoll } from '@school-safety/core/students';
 import { batched } from '../platform/batched';
 import type { Context } from '../platform/context';
+import { compiledOnce } from '../platform/database/compiled-once';
 import type { Employment } from '../platform/http/route';
 import { anyId } from '../platform/sql';
 import { nearestIn } from './face-index';
@@ -21,24 +22,31 @@ export interface RankedStudent extends Candidate {
   onRoll: boolean;
 }
 
+const candidatesById = compiledOnce((db, ids: string[]) =>
+  gateStudents(db)
+    .innerJoin('schools', 'schools.id', 'students.schoolId')
+    .innerJoin('faceSets', 'faceSets.schoolId', 'students.schoolId')
+    .leftJoin('faceTwins', 'faceTwins.studentId', 'students.id')
+    .select(['admittedOn', 'withdrawnOn', 'faceTwins.source as twinSource'])
+    .select(['students.schoolId', 'matchThreshold', 'version'])
+    .where('students.id', '=', anyId(ids)),
+);
+
 const readCandidates = batched(
-  async ({ db }, shortlists: { schoolId: string; candidates: Candidate[] }[]) => {
-    const ids = shortlists.flatMap(({ candidates }) => candidates.map(({ ownerId }) => ownerId));
-    const rows = await gateStudents(db)
-      .innerJoin('schools', 'schools.id', 'students.schoolId')
-      .innerJoin('faceSets', 'faceSets.schoolId', 'students.schoolId')
-      .leftJoin('faceTwins', 'faceTwins.studentId', 'students.id')
-      .select(['admittedOn', 'withdrawnOn', 'faceTwins.source as twinSource'])
-      .select(['students.schoolId', 'matchThreshold', 'version'])
-      .where('students.id', '=', anyId(ids))
-      .execute();
+  async ({ db }, shortlists: { schoolId: string; ids: string[] }[]) => {
+    const rows = await candidatesById(
+      db,
+      shortlists.flatMap(({ ids }) => ids),
+    );
     const byId = new Map(rows.map(row => [row.id, row]));
-    return shortlists.map(({ schoolId, candidates }) =>
-      candidates
-        .flatMap(({ ownerId }) => byId.get(ownerId) ?? [])
+    return shortlists.map(({ schoolId, ids }) =>
+      ids
+        .map(id => byId.get(id))
+        .filter(row => row !== undefined)
         .filter(row => row.schoolId === schoolId),
     );
   },
+  { shared: 4, alone: 8 },
 );
 
 /**
@@ -54,18 +62,20 @@ export async function rankStudents(
   async function attempt(version?: number) {
     const index = await studentIndex(ctx, schoolId, version);
     const candidates = nearestIn(index, face, SHORTLIST_SIZE, exceptStudentId);
-    return { index, candidates, rows: await readCandidates(ctx, { schoolId, candidates }) };
+    const ids = candidates.map(({ ownerId }) => ownerId);
+    return { index, candidates, rows: await readCandidates(ctx, { schoolId, ids }) };
   }
   const first = await attempt();
   const version = first.rows[0]?.version ?? (await facesVersion(ctx.db, schoolId));
   const { candidates, rows } = first.index.version < version ? await attempt(version) : first;
 
   const today = dayOf(ctx.clock.now(), timeZone);
-  const ranking = candidates.map(candidate => {
-    const row = rows.find(({ id }) => id === candidate.ownerId);
+  const ranking = candidates.map(({ ownerId, score }) => {
+    const row = rows.find(({ id }) => id === ownerId);
     const named = row?.faceStatus === 'enrolled' && !hasLeft(row, today);
     return {
-      ...candidate,
+      ownerId,
+      score,
       twin: Boolean(row?.twinSource),
       student: named ? toGateStudent(row) : null,
       onRoll: named && isOnRoll(row, today),

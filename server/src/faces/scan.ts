@@ -22,24 +22,26 @@ interface Match {
 }
 
 /** Scans that arrive together, from any gates, are committed together. */
-const recordMatch = batched((ctx, matches: Match[]) =>
-  transact(ctx, async work => {
-    if (matches.length > 1) {
-      // If one child is locked for long, this fails and each scan is recorded on its own.
-      await sql`set local lock_timeout = '50ms'`.execute(work.db);
-    }
-    const at = work.now.toISOString();
-    return recordSightings(
-      work,
-      matches.map(({ caller, scan }): Sighting => ({ caller, event: { ...scan, at } })),
-    );
-  }),
+const recordMatch = batched(
+  (ctx, matches: Match[]) =>
+    transact(ctx, async work => {
+      if (matches.length > 1) {
+        // If one child is locked for long, this fails and each scan is recorded on its own.
+        await sql`set local lock_timeout = '50ms'`.execute(work.db);
+      }
+      const at = work.now.toISOString();
+      return recordSightings(
+        work,
+        matches.map(({ caller, scan }): Sighting => ({ caller, event: { at, ...scan } })),
+      );
+    }),
+  { shared: 16, alone: 16 },
 );
 
 export async function scanFace(
   ctx: Context,
   caller: StaffCaller,
-  { vector, modelId, ...scan }: BodyOf<typeof gateApi.scan>,
+  { vector, modelId, clientId, gateId, type }: BodyOf<typeof gateApi.scan>,
 ): Promise<ScanAnswer> {
   const { threshold, ranking } = await rankStudents(ctx, caller.staff, { vector, modelId });
   // Those off the roll stay in the ranking, so that their face never falls to the next likeliest.
@@ -49,7 +51,7 @@ export async function scanFace(
   );
   const [best, ...others] = shortlist;
   if (!match?.onRoll || !best) {
-    await touchGate(ctx, caller.staff.schoolId, scan.gateId);
+    await touchGate(ctx, caller.staff.schoolId, gateId);
     const reason = ranking[0]?.onRoll && doubt ? doubt : 'below_threshold';
     return { matched: false, doubt: reason, shortlist };
   }
@@ -57,7 +59,9 @@ export async function scanFace(
   const result = await recordMatch(ctx, {
     caller,
     scan: {
-      ...scan,
+      clientId,
+      gateId,
+      type,
       studentId: best.student.id,
       source: 'face',
       confidence: best.confidence,
@@ -67,5 +71,5 @@ export async function scanFace(
   if (result.outcome === 'rejected' && result.reason === 'unknown_gate') {
     throw notFound();
   }
-  return { matched: true, ...best, result, others };
+  return { matched: true, student: best.student, confidence: best.confidence, result, others };
 }

@@ -5,6 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { RECIPIENT_COLUMNS } from '../accounts/queries';
 import type { Reader } from '../platform/context';
 import type { Db } from '../platform/database';
+import { compiledOnce } from '../platform/database/compiled-once';
 import { anyId, anyOf } from '../platform/sql';
 
 /** A condition for any query that has `guardianships` in it; it mirrors core's isActiveOn. */
@@ -14,15 +15,15 @@ export const activeOn = (day: string): RawBuilder<boolean> => sql`(
   and coalesce(guardianships.valid_until >= ${day}, true))`;
 
 /** The guardians and collectors who hear of these children on a day, each a `Recipient`. */
-export const guardiansOf = (db: Db, studentIds: string[], day: string) =>
+export const guardiansOf = compiledOnce((db, studentIds: string[], day: string) =>
   db
     .selectFrom('guardianships')
     .innerJoin('users', 'users.id', 'guardianships.userId')
     .select(RECIPIENT_COLUMNS)
     .select(['guardianships.id as guardianshipId', 'studentId', 'kind', 'isPrimary'])
     .where('studentId', '=', anyId(studentIds))
-    .where(activeOn(day))
-    .execute();
+    .where(activeOn(day)),
+);
 
 /** The children, in any school, whom this person may collect today. */
 export async function childrenOf({ db, now }: Reader, userId: string) {

@@ -12,7 +12,7 @@ export const noticesFeature: Feature = {
       notices: await pollInbox(ctx, caller.userId, query.wait),
     })),
     route(api.acknowledge, ['signedIn'], async ({ ctx, caller, body }) => {
-      await acknowledge(ctx, caller.userId, body.ids);
+      await acknowledge(ctx, { userId: caller.userId, ids: body.ids });
       return DONE;
     }),
     route(api.history, ['signedIn'], ({ ctx, caller, query }) =>

@@ -5,9 +5,10 @@ import { z } from 'zod';
 import { batched } from '../platform/batched';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
+import { compiledOnce } from '../platform/database/compiled-once';
 import { readCursor, toPage } from '../platform/paging';
 import { inboxTopic } from '../platform/push/inbox-gateway';
-import { anyOf, idList } from '../platform/sql';
+import { idList } from '../platform/sql';
 
 const NOTICES_PER_POLL = 100;
 
@@ -31,19 +32,35 @@ const toNotice = ({
   at: createdAt.toISOString(),
 });
 
-const waitingFor = batched(async ({ db }, userIds: string[]) => {
-  const oldest = noticesOf(db, sql`reader`)
-    .where('fetchedAt', 'is', null)
-    .orderBy('position')
-    .limit(sql.lit(NOTICES_PER_POLL));
-  const { rows } = await sql<Parameters<typeof toNotice>[0] & { turn: number }>`
-    select turn, notice.* from unnest(${idList(userIds)}) with ordinality as readers (reader, turn),
-      lateral ${oldest} as notice
-    order by position`.execute(db);
-  const inboxes = userIds.map((): Notice[] => []);
-  rows.forEach(row => inboxes[row.turn - 1]?.push(toNotice(row)));
-  return inboxes;
-});
+const unfetchedOf = compiledOnce((db, userIds: string[]) =>
+  db
+    .selectFrom(
+      sql<{ reader: string; turn: number }>`(
+        select * from unnest(${idList(userIds)}) with ordinality as readers (reader, turn))`.as(
+        'readers',
+      ),
+    )
+    .crossJoinLateral(
+      noticesOf(db, sql`reader`)
+        .where('fetchedAt', 'is', null)
+        .orderBy('position')
+        .limit(sql.lit(NOTICES_PER_POLL))
+        .as('notice'),
+    )
+    .select('turn')
+    .selectAll('notice')
+    .orderBy('position'),
+);
+
+const waitingFor = batched(
+  async ({ db }, userIds: string[]) => {
+    const rows = await unfetchedOf(db, userIds);
+    const inboxes = userIds.map((): Notice[] => []);
+    rows.forEach(row => inboxes[row.turn - 1]?.push(toNotice(row)));
+    return inboxes;
+  },
+  { shared: 8 },
+);
 
 export async function pollInbox(
   ctx: Context,
@@ -72,15 +89,22 @@ export async function pollInbox(
   }
 }
 
-export async function acknowledge({ db, clock }: Context, userId: string, ids: string[]) {
-  await db
-    .updateTable('notices')
-    .set({ fetchedAt: clock.now(), sms: null, smsDueAt: null })
-    .where('userId', '=', userId)
-    .where('id', '=', anyOf(ids))
-    .where('fetchedAt', 'is', null)
-    .execute();
-}
+/** A notice that is being changed is left as it is: the next poll brings it again. */
+export const acknowledge = batched(
+  async ({ db, clock }, receipts: { userId: string; ids: string[] }[]) => {
+    const userIds = receipts.flatMap(({ userId, ids }) => ids.map(() => userId));
+    const noticeIds = receipts.flatMap(({ ids }) => ids);
+    await sql`
+      update notices set fetched_at = ${clock.now()}, sms = null, sms_due_at = null
+      where id = any(array(
+        select notice.id from unnest(${idList(userIds)}, ${idList(noticeIds)}) as given (reader, id),
+          lateral (
+            select id from notices where id = given.id and user_id = reader and fetched_at is null
+            for no key update skip locked) as notice))`.execute(db);
+    return receipts.map(() => undefined);
+  },
+  { shared: 20 },
+);
 
 export async function listHistory(
   db: Db,

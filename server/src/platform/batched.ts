@@ -9,11 +9,15 @@ const MOST_IN_A_BATCH = 100;
  */
 const PATIENCE = 20;
 
-/** When calls come thick, batches start at least this far apart, so that more of them share one. */
-const SPACING = 3;
-
 /** Resolves to one result for each item, in their order. If it fails, it must change nothing. */
 type RunBatch<Item, Result> = (ctx: Context, items: Item[]) => Promise<Result[]>;
+
+/** The least time from the start of a batch to the next, in milliseconds, so that more share it. */
+interface Spacing {
+  /** After a batch of several calls. */
+  shared: number;
+  alone?: number;
+}
 
 interface Call<Item, Result> {
   item: Item;
@@ -26,7 +30,10 @@ class Batcher<Item, Result> {
   private busy = false;
   private underWay = 0;
 
-  constructor(private readonly run: (items: Item[]) => Promise<Result[]>) {}
+  constructor(
+    private readonly run: (items: Item[]) => Promise<Result[]>,
+    private readonly spacing: Spacing,
+  ) {}
 
   add(item: Item): Promise<Result> {
     return new Promise((resolve, reject) => {
@@ -45,7 +52,8 @@ class Batcher<Item, Result> {
 
   private async start(): Promise<void> {
     const calls = this.waiting.splice(0, MOST_IN_A_BATCH);
-    const settled = Promise.all([this.settle(calls), calls.length > 1 && sleep(SPACING)]);
+    const pause = calls.length > 1 ? this.spacing.shared : (this.spacing.alone ?? 0);
+    const settled = Promise.all([this.settle(calls), pause > 0 && sleep(pause)]);
     await new Promise(moveOn => {
       const timer = setTimeout(moveOn, PATIENCE * ++this.underWay);
       void settled.then(() => {
@@ -77,10 +85,13 @@ class Batcher<Item, Result> {
  * once; those that arrive meanwhile make the next batch. A batch starts only after each of its
  * calls was made, so nothing that it reads is stale. Never call it inside a transaction.
  */
-export function batched<Item, Result>(run: RunBatch<Item, Result>) {
+export function batched<Item, Result>(
+  run: RunBatch<Item, Result>,
+  spacing: Spacing = { shared: 4 },
+) {
   const batchers = new WeakMap<Context, Batcher<Item, Result>>();
   return (ctx: Context, item: Item): Promise<Result> => {
-    const batcher = batchers.get(ctx) ?? new Batcher((items: Item[]) => run(ctx, items));
+    const batcher = batchers.get(ctx) ?? new Batcher((items: Item[]) => run(ctx, items), spacing);
     batchers.set(ctx, batcher);
     return batcher.add(item);
   };

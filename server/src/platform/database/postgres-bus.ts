@@ -5,7 +5,7 @@ import { LocalBus } from './bus';
 const CHANNEL = 'school_safety';
 /** PostgreSQL refuses a payload of 8,000 bytes. */
 const MAX_PAYLOAD_BYTES = 7900;
-const BATCH_MS = 5;
+const BATCH_MS = 20;
 const RECONNECT_MS = 500;
 
 /**

@@ -64,7 +64,8 @@ export function mountRoute(
     handler: (request, reply) => {
       reply.header('cache-control', 'no-store');
       const parts = { params: request.params, query: request.query, body: request.body };
-      return handle({ ...parts, ctx, caller: request.caller, address: request.ip });
+      // The spread comes last: V8 is slow to add properties to a copy.
+      return handle({ ctx, caller: request.caller, address: request.ip, ...parts });
     },
   });
 }

@@ -26,10 +26,10 @@ const describeError = (error: Error & { code?: string }) => ({
   stack: error.stack ?? '',
 });
 
-/** Checks a reply and strips unknown keys. The schema is compiled when it is first needed. */
-function serializerOf({ schema }: { schema: z.ZodType }) {
-  let compiled: z.ZodType | undefined;
-  return (reply: unknown) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply));
+/** Compiles a schema when it is first needed, which keeps the start quick. */
+function compiledLazily<Use>(schema: z.ZodType, use: (compiled: z.ZodType) => Use): () => Use {
+  let ready: Use | undefined;
+  return () => (ready ??= use(z.compile(schema)));
 }
 
 export async function createHttpServer(
@@ -57,8 +57,15 @@ export async function createHttpServer(
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null, {}) : parseJson(request, body, done)),
   );
-  http.setValidatorCompiler(validatorCompiler);
-  http.setSerializerCompiler<z.ZodType>(serializerOf);
+  http.setValidatorCompiler<z.ZodType>(part => {
+    const validator = compiledLazily(part.schema, schema => validatorCompiler({ ...part, schema }));
+    return data => validator()(data);
+  });
+  // Checks each reply, and strips unknown keys from it.
+  http.setSerializerCompiler<z.ZodType>(part => {
+    const schema = compiledLazily(part.schema, compiled => compiled);
+    return reply => JSON.stringify(schema().parse(reply));
+  });
   http.setErrorHandler(sendProblem);
   http.setNotFoundHandler(() => {
     throw commonProblems.not_found();
@@ -79,10 +86,26 @@ export async function createHttpServer(
       },
     },
   });
+  // JSON loads nothing and is never a page, so a phone is spared the headers that guard pages.
+  const setDataHeaders = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    referrerPolicy: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xFrameOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
+  });
   // Only now, so that a held poll does not keep the headers in memory.
   http.addHook('onSend', (request, reply, _payload, next) => {
     reply.header('x-server-time', clock.now().getTime());
-    setSafetyHeaders(request.raw, reply.raw, () => next());
+    const isData = String(reply.getHeader('content-type')).startsWith('application/json');
+    (isData ? setDataHeaders : setSafetyHeaders)(request.raw, reply.raw, () => next());
   });
   await http.register(swagger, {
     openapi: {

@@ -61,7 +61,7 @@ export function defineNotice<const English extends string>(
       const { title, body } = definition[language];
       const sms: Delivery['sms'] =
         toSms && phone
-          ? { ...toSms(language, values), phone, lane, schoolId, atOnce: policy === 'atOnce' }
+          ? { phone, lane, schoolId, atOnce: policy === 'atOnce', ...toSms(language, values) }
           : undefined;
       const data = { kind, tone, ...ids };
       work.push.send(userId, fill(title, values), fill(body, values), data, {

@@ -43,6 +43,7 @@ export class InboxGateway implements PushGateway {
     const { db, now } = this.work;
     const textedOriginals = await this.supersedeOriginals(notices);
     const texts: Text[] = [];
+    const smsDueAt = after(now, SMS_AFTER_UNFETCHED_FOR).toISOString();
     const rows = notices.map(({ userId, title, body, data, schoolId, subject, corrects, sms }) => {
       const followsText = textedOriginals.has(`${userId} ${corrects}`);
       const texted = sms !== undefined && (sms.atOnce || followsText);
@@ -50,17 +51,22 @@ export class InboxGateway implements PushGateway {
         const lane = followsText ? 'safety' : sms.lane;
         texts.push({ ...sms, lane, subject, studentId: data.studentId });
       }
-      const later = sms &&
-        !texted && {
-          sms: {
-            lane: sms.lane,
-            templateId: sms.templateId,
-            variables: sms.variables,
-            text: sms.text,
-          },
-          smsDueAt: after(now, SMS_AFTER_UNFETCHED_FOR),
-        };
-      return { id: randomUUID(), userId, schoolId, subject, title, body, data, texted, ...later };
+      const waiting =
+        sms && !texted
+          ? { lane: sms.lane, templateId: sms.templateId, variables: sms.variables, text: sms.text }
+          : undefined;
+      return {
+        id: randomUUID(),
+        userId,
+        schoolId,
+        subject,
+        title,
+        body,
+        data,
+        texted,
+        sms: waiting,
+        smsDueAt: waiting && smsDueAt,
+      };
     });
     // One parameter for any number of rows keeps this a single prepared statement.
     await sql`
