@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  clientId,
   day,
   endpoint,
   id,
@@ -72,6 +73,7 @@ export const studentsApi = {
     body: studentDetails.partial().extend({
       name: personName,
       classId: id,
+      clientId: clientId.optional(),
       guardians: z
         .array(guardianDetails.omit({ photo: true }))
         .max(4)

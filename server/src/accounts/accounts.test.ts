@@ -128,3 +128,14 @@ test('one person can teach at one school and be a parent at two others', async (
   await (await world.createSchool()).addFamily({ parent: teacher });
   expect((await teacher.call(api.getMe)).roles).toEqual(['teacher', 'parent', 'public']);
 });
+
+test('codes sent abroad share one daily limit, which leaves Indian numbers alone', async () => {
+  const abroad = count => `+97150${1_000_000 + count}`;
+  await Promise.all(
+    Array.from({ length: 500 }, (_, count) =>
+      world.nobody.call(api.requestCode, { body: { phone: abroad(count) } }),
+    ),
+  );
+  await expect(request(abroad(500))).rejects.toMatchObject({ code: 'rate_limited' });
+  expect(await request(world.newPhone())).toMatch(/^\d{6}$/);
+});

@@ -14,6 +14,8 @@ const CODE_LIFE = 5 * MINUTE;
 const REQUESTS_PER_NUMBER = { name: 'code requests', count: 10, windowMs: HOUR };
 // A whole school may sign in from behind one address on its first morning.
 const REQUESTS_PER_ADDRESS = { name: 'code requests by address', count: 10_000, windowMs: HOUR };
+// Texts abroad are dear, and are how a fraudster would earn from asking for them.
+const REQUESTS_ABROAD = { name: 'code requests abroad', count: 500, windowMs: DAY };
 // Counted for the number, not the code, so that asking for a new code buys no more guesses.
 const GUESS_LIMITS = [
   { name: 'code guesses', count: 5, windowMs: 15 * MINUTE },
@@ -33,6 +35,9 @@ export async function requestCode(
 ) {
   await enforceLimit(readerOf(ctx), REQUESTS_PER_ADDRESS, address);
   await enforceLimit(readerOf(ctx), REQUESTS_PER_NUMBER, phone);
+  if (!phone.startsWith('+91')) {
+    await enforceLimit(readerOf(ctx), REQUESTS_ABROAD, 'all');
+  }
   const code = randomDigits(SIGN_IN_CODE_LENGTH);
   await transact(ctx, async work => {
     const pending = {

@@ -8,15 +8,16 @@ import { audit } from '../audit/record';
 import type { AuditDetails } from '../audit/tables';
 import { isBlocked } from '../guardians/blocks';
 import { enlist } from '../guardians/membership';
-import { listedFor } from '../guardians/queries';
+import { guardiansOf, listedFor } from '../guardians/queries';
 import type { Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { onViolation } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
-import { batchIn, classIn } from '../schools/queries';
+import { batchIn, classIn, lockSchool } from '../schools/queries';
 import { lockStudent, studentFor, type AccessedStudent } from './access';
 import { readStudent } from './listing';
 import { applyMove } from './moves';
+import { WAYS_IN_WORDS, wayHomeChanged } from './notices';
 
 type Api = typeof studentsApi;
 
@@ -34,6 +35,16 @@ export const addStudent = (
   transact(ctx, async work => {
     const { db, now } = work;
     const { schoolId, timeZone } = caller.staff;
+    await lockSchool(db, schoolId);
+    const added = await db
+      .selectFrom('students')
+      .select('id')
+      .where('schoolId', '=', schoolId)
+      .where('clientId', '=', details.clientId ?? null)
+      .executeTakeFirst();
+    if (added) {
+      return readStudent(db, added.id);
+    }
     await classIn(db, schoolId, details.classId);
     if (details.batchId) {
       await batchIn(db, schoolId, details.batchId);
@@ -114,6 +125,19 @@ export const updateStudent = (
       .set({ ...values, editedFields: [...new Set([...student.editedFields, ...fields])] })
       .where('id', '=', studentId)
       .execute();
+    const { goesHome } = details;
+    if (goesHome && goesHome !== student.goesHome) {
+      const listed = await guardiansOf(work.db, [studentId], student.today);
+      wayHomeChanged(
+        work,
+        listed.filter(person => person.kind === 'guardian'),
+        language => ({
+          child: details.name ?? student.name,
+          way: WAYS_IN_WORDS[language][goesHome],
+        }),
+        { schoolId: student.schoolId, studentId },
+      );
+    }
     return { fields };
   });
 

@@ -102,3 +102,22 @@ test('a move and a withdrawal take effect on their dates', async () => {
     admin.call(api.withdraw, { params, body: { on: '2020-01-01' } }),
   ).rejects.toMatchObject({ code: 'withdrawn_before_admission' });
 });
+
+test('an add that is retried, even at once, gives one student', async () => {
+  const school = await world.createSchool();
+  const add = () => school.addStudent({ clientId: 'once' });
+  const [first, second] = await Promise.all([add(), add()]);
+  expect(second.id).toBe(first.id);
+  expect(await namesFor(school.admin)).toHaveLength(1);
+});
+
+test('guardians hear when the way home changes, and only then', async () => {
+  const school = await world.createSchool();
+  const { studentId, parent } = await school.addFamily();
+  for (const goesHome of ['guardian', 'alone', 'alone']) {
+    await school.admin.call(api.update, { params: { studentId }, body: { goesHome } });
+  }
+  expect((await parent.notices()).map(notice => notice.body)).toEqual([
+    'Aarav Sharma now goes home alone. If this is wrong, call the school.',
+  ]);
+});

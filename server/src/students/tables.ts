@@ -11,6 +11,7 @@ export interface StudentTables {
     /** Overrides the batch of the class. */
     batchId: string | null;
     userId: string | null;
+    clientId: string | null;
     admissionNo: string | null;
     name: string;
     goesHome: Generated<WayHome>;

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { studentsApi } from '@school-safety/core/students';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, FormSelect, FormSheet, FormText } from '..';
 import { useSchemaForm } from '../../hooks';
 import { useClassOptions } from '../../hooks/useClassOptions';
 import { useAddStudentMutation } from '../../services/people/people-api';
+import { newClientId } from '../../utils/client-id';
 
 interface AddStudentSheetProps {
   classId?: string;
@@ -17,10 +19,11 @@ export function AddStudentSheet({ classId, onAdded, onClose }: AddStudentSheetPr
   const navigation = useNavigation();
   const classes = useClassOptions();
   const [add] = useAddStudentMutation();
+  const [clientId] = useState(newClientId);
   const onlyClass = classes.length === 1 ? classes[0]?.value : undefined;
   const defaults = { name: '', admissionNo: null, classId: classId ?? onlyClass };
   const form = useSchemaForm(studentsApi.add.body, defaults, async body => {
-    const student = await add({ body }).unwrap();
+    const student = await add({ body: { ...body, clientId } }).unwrap();
     onClose();
     onAdded(student.id);
   });

@@ -20,6 +20,7 @@ export const students = statements(`
     next_class_on date,
     batch_id uuid references batches on delete set null,
     user_id uuid references users on delete set null,
+    client_id text,
     admission_no text,
     name text not null,
     goes_home text not null default 'guardian' check (goes_home in ('guardian', 'bus', 'alone')),
@@ -38,6 +39,7 @@ export const students = statements(`
     foreign key (school_id, class_id) references classes (school_id, id),
     foreign key (school_id, next_class_id) references classes (school_id, id)
   );
+  create unique index on students (school_id, client_id) where client_id is not null;
   create index on students (class_id);
   create index on students (school_id, name, id);
   create index on students (user_id) where user_id is not null;
