@@ -63,9 +63,15 @@ export const pickupFeature: Feature = {
       done(undoHandover(ctx, caller, params.handoverId, body.reason)),
     ),
 
-    route(api.gateList, GATE_STAFF, ({ ctx, caller, query }) => readGateList(readerOf(ctx), caller, query)),
-    route(api.syncOffline, GATE_STAFF, ({ ctx, caller, body }) => syncHandovers(ctx, caller, body.handovers)),
-    route(api.syncRefusals, GATE_STAFF, ({ ctx, caller, body }) => syncRefusals(ctx, caller, body.refusals)),
+    route(api.gateList, GATE_STAFF, ({ ctx, caller, query }) =>
+      readGateList(readerOf(ctx), caller, query),
+    ),
+    route(api.syncOffline, GATE_STAFF, ({ ctx, caller, body }) =>
+      syncHandovers(ctx, caller, body.handovers),
+    ),
+    route(api.syncRefusals, GATE_STAFF, ({ ctx, caller, body }) =>
+      syncRefusals(ctx, caller, body.refusals),
+    ),
 
     route(api.askEarly, ['guardian'], ({ ctx, caller, params, body }) =>
       askEarly(ctx, caller, params.studentId, body),
