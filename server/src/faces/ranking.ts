@@ -46,7 +46,6 @@ const readCandidates = batched(
         .filter(row => row.schoolId === schoolId),
     );
   },
-  { shared: 4, alone: 8 },
 );
 
 /**

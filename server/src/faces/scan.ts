@@ -35,7 +35,7 @@ const recordMatch = batched(
         matches.map(({ caller, scan }): Sighting => ({ caller, event: { at, ...scan } })),
       );
     }),
-  { shared: 16, alone: 16 },
+  { shared: 14, alone: 14 },
 );
 
 export async function scanFace(

@@ -59,7 +59,7 @@ const waitingFor = batched(
     rows.forEach(row => inboxes[row.turn - 1]?.push(toNotice(row)));
     return inboxes;
   },
-  { shared: 8 },
+  { shared: 5 },
 );
 
 export async function pollInbox(

@@ -2,7 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from './context';
 import { isUnavailable } from './database';
 
-const MOST_IN_A_BATCH = 100;
+/** Enough to be worth their statements. */
+const FULL_BATCH = 12;
+/** Full batches overlap, so that this process works on one while the database works on another. */
+const OVERLAPPING = 3;
+/** Beyond that the database is behind, and larger batches help it most. */
+const LARGEST_BATCH = 100;
 /**
  * How long a call waits for the batch before it, in milliseconds, for each batch under way: one
  * that is stuck delays little, and a slow database gets larger batches and not more of them.
@@ -27,7 +32,9 @@ interface Call<Item, Result> {
 
 class Batcher<Item, Result> {
   private readonly waiting: Call<Item, Result>[] = [];
-  private busy = false;
+  private isStarting = false;
+  /** The batches that later calls are waiting for. */
+  private awaited = 0;
   private underWay = 0;
 
   constructor(
@@ -44,24 +51,32 @@ class Batcher<Item, Result> {
 
   /** Once this turn of the event loop has read every request that is ready. */
   private startSoon(): void {
-    if (!this.busy && this.waiting.length > 0) {
-      this.busy = true;
+    const isFull = this.waiting.length >= FULL_BATCH && this.underWay < OVERLAPPING;
+    if (!this.isStarting && this.waiting.length > 0 && (this.awaited === 0 || isFull)) {
+      this.isStarting = true;
       setImmediate(() => void this.start());
     }
   }
 
   private async start(): Promise<void> {
-    const calls = this.waiting.splice(0, MOST_IN_A_BATCH);
+    const hasRoom = this.underWay < OVERLAPPING - 1 && this.waiting.length >= 2 * FULL_BATCH;
+    const calls = this.waiting.splice(0, hasRoom ? FULL_BATCH : LARGEST_BATCH);
+    this.isStarting = false;
+    this.awaited++;
+    this.underWay++;
+    this.startSoon();
     const pause = calls.length > 1 ? this.spacing.shared : (this.spacing.alone ?? 0);
-    const settled = Promise.all([this.settle(calls), pause > 0 && sleep(pause)]);
-    await new Promise(moveOn => {
-      const timer = setTimeout(moveOn, PATIENCE * ++this.underWay);
-      void settled.then(() => {
-        this.underWay--;
-        moveOn(clearTimeout(timer));
-      });
+    const settled = this.settle(calls).then(() => {
+      this.underWay--;
+      this.startSoon();
     });
-    this.busy = false;
+    await new Promise(moveOn => {
+      const timer = setTimeout(moveOn, PATIENCE * this.underWay);
+      void Promise.all([settled, pause > 0 && sleep(pause)]).then(() =>
+        moveOn(clearTimeout(timer)),
+      );
+    });
+    this.awaited--;
     this.startSoon();
   }
 
