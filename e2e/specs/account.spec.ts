@@ -3,6 +3,7 @@ import { HOUR } from '@school-safety/core/common';
 import { testPhoto } from '@school-safety/server/testing/school';
 import {
   button,
+  dismissToast,
   expect,
   expectAccessible,
   field,
@@ -89,7 +90,7 @@ test('a notice arrives as a toast, is acknowledged and stays in the history', as
   await screenshot(page, 'toast');
   await expect.poll(() => parent.notices()).toEqual([]);
 
-  await button(toast(page, 'Vikram Sharma'), 'Dismiss').click();
+  await dismissToast(page, 'Vikram Sharma');
   await openTab(page, 'Updates');
   await expect(shown(page, 'Vikram Sharma')).toBeVisible();
   await screenshot(page, 'notices');

@@ -3,6 +3,7 @@ import { testPhoto } from '@school-safety/server/testing/school';
 import { testPhoto as facePhoto } from '@school-safety/tools/face/test-people';
 import {
   button,
+  dismissToast,
   expect,
   expectAccessible,
   field,
@@ -99,7 +100,7 @@ test('a parent adds a driver for one day, the office blocks him, and he cannot b
   await phone.getByRole('switch', { name: /Only on certain dates/ }).click();
   await button(phone, 'Save').click();
   await expect(button(phone, /Ravi Kumar.*Until/)).toBeVisible();
-  await button(toast(phone, 'Ravi Kumar can now collect'), 'Dismiss').click();
+  await dismissToast(phone, 'Ravi Kumar can now collect');
   await screenshot(phone, 'pickup-list');
   await expectAccessible(phone);
 

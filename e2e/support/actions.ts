@@ -4,9 +4,11 @@ import type { World } from '@school-safety/server/testing/world';
 
 type Scope = Page | Locator;
 
-/** A string must be the whole label. */
+/** A string must be the whole label. A passing toast, which may name the same child, is not one. */
 export const button = (scope: Scope, name: string | RegExp): Locator =>
-  scope.getByRole('button', { name, exact: true });
+  scope
+    .getByRole('button', { name, exact: true })
+    .and(scope.locator(':not([data-testid=toast] *)'));
 
 export const field = (scope: Scope, label: string): Locator =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });
@@ -19,6 +21,9 @@ export const sheet = (page: Page): Locator => page.getByRole('dialog').last();
 
 export const toast = (page: Page, text: string | RegExp): Locator =>
   page.getByTestId('toast').filter({ hasText: text });
+
+export const dismissToast = (page: Page, text: string): Promise<void> =>
+  toast(page, text).getByRole('button', { name: 'Dismiss' }).click();
 
 export const openTab = (page: Page, name: string): Promise<void> =>
   page.getByRole('tab', { name, exact: true }).click();
