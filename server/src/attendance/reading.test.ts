@@ -68,15 +68,17 @@ it('field case 15: an admission moved to the 1st lists the student from then, ne
   expect((await roll('2026-12-31')).students).toEqual([]);
 });
 
-it('clears the absences after a backdated withdrawal, and restores them with it', async () => {
+it('clears the absences after a backdated withdrawal, and restores the earlier ones with it', async () => {
   const { school, studentId } = await openMorning(world);
   await world.setTime(world.at('09:00', '2027-01-08'));
   for (const [on, absences] of [
-    ['2027-01-07', 0],
-    [null, 2],
+    ['2027-01-07', []],
+    // The day of a readmission is spared, as no gate could log the child until then.
+    [null, ['2027-01-07']],
   ]) {
     await school.admin.call(studentsApi.withdraw, { params: { studentId }, body: { on } });
-    expect((await school.admin.call(api.log, { query: {} })).items).toHaveLength(absences);
+    const { items } = await school.admin.call(api.log, { query: {} });
+    expect(items.map(item => item.day)).toEqual(absences);
   }
 });
 
