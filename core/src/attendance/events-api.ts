@@ -34,7 +34,6 @@ export const gateUndo = z.object({
   /** The clientId of the scan. */
   undoes: clientId,
 });
-export type GateUndo = z.infer<typeof gateUndo>;
 
 export const gateEvent = z.union([gateScan, gateUndo]);
 export type GateEvent = z.infer<typeof gateEvent>;

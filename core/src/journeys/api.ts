@@ -28,9 +28,6 @@ export const journey = z.object({
 });
 export type Journey = z.infer<typeof journey>;
 
-export const isUnderWay = (state: JourneyState): boolean =>
-  state === 'active' || state === 'overdue';
-
 const params = z.object({ journeyId: id });
 
 export const journeysApi = {
