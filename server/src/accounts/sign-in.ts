@@ -50,7 +50,7 @@ export async function requestCode(
       .values({ phoneHash: work.keys.digest('sign-in', phone), ...pending })
       .onConflict(conflict => conflict.column('phoneHash').doUpdateSet(pending))
       .execute();
-    await queueTexts(work, [{ phone, lane: 'signIn', ...signInText(language ?? 'en', { code }) }]);
+    queueTexts(work, [{ phone, lane: 'signIn', ...signInText(language ?? 'en', { code }) }]);
   });
   return { phone, expiresInSeconds: CODE_LIFE / SECOND };
 }

@@ -42,7 +42,7 @@ export async function followAlert(
   fix: Fix,
 ): Promise<void> {
   const { db, now } = work;
-  await addPing(db, 'alertId', alert.id, fix);
+  addPing(work, 'alertId', alert.id, fix);
   if (alert.located || !isCurrentFix(fix, now)) {
     return;
   }
@@ -57,5 +57,5 @@ export async function followAlert(
     .execute();
   const volunteers =
     isSos(alert.kind) && called.length === 0 ? await callVolunteers(work, alert, fix, circle) : [];
-  await recordTold(work, alert.id, [...circle, ...volunteers]);
+  recordTold(work, alert.id, [...circle, ...volunteers]);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   alertProblems,
   isCurrentFix,
@@ -23,6 +24,7 @@ import {
   particularsOf,
   reachable,
   recordTold,
+  type Emergency,
   type PersonInDanger,
 } from './telling';
 
@@ -42,8 +44,16 @@ interface Cry {
 
 /** Resolves to the id of the alert: a new one, or the one that this repeats. */
 export async function raisePersonalAlert(work: Work, person: Raiser, cry: Cry): Promise<string> {
-  await takeTurns(work.db, `alerts ${person.userId}`);
-  return (await repeatedAlertId(work, person, cry)) ?? createAlert(work, person, cry);
+  const { userId, employerId } = person;
+  takeTurns(work, `alerts ${userId}`);
+  const [repeatedId, student] = await Promise.all([
+    repeatedAlertId(work, person, cry),
+    employerId ? undefined : ownStudentRecord(work, userId),
+  ]);
+  const schoolId = employerId ?? student?.schoolId ?? null;
+  const studentId = student?.id ?? null;
+  const raising = { id: randomUUID(), kind: cry.kind, person, schoolId, studentId };
+  return repeatedId ?? createAlert(work, raising, cry);
 }
 
 async function repeatedAlertId(work: Work, person: Raiser, { kind, clientId, fix }: Cry) {
@@ -69,43 +79,39 @@ async function repeatedAlertId(work: Work, person: Raiser, { kind, clientId, fix
   return openSos.id;
 }
 
-async function createAlert(work: Work, person: Raiser, { fix, ...cry }: Cry): Promise<string> {
-  const { db, now } = work;
-  const { userId, employerId } = person;
-  const student = employerId ? undefined : await ownStudentRecord(work, userId);
-  const schoolId = employerId ?? student?.schoolId ?? null;
-  const studentId = student?.id ?? null;
+async function createAlert(
+  work: Work,
+  raising: Omit<Emergency, 'textsWithheld'>,
+  { fix, ...cry }: Cry,
+): Promise<string> {
+  const { db, now, send } = work;
+  const { id, schoolId, studentId } = raising;
+  const { userId } = raising.person;
   if (cry.kind === 'panic' && !schoolId) {
     throw alertProblems.no_school();
   }
-  const used = await countUses(work, TEXTED_ALERTS, `${userId} ${cry.kind}`);
+  const [used, circle] = await Promise.all([
+    countUses(work, TEXTED_ALERTS, `${userId} ${cry.kind}`),
+    circleOf(db, raising),
+  ]);
   const textsWithheld = used.count > TEXTED_ALERTS.count;
   const located = fix !== null && isCurrentFix(fix, now);
-  const { id } = await db
-    .insertInto('alerts')
-    .values({
-      ...cry,
-      userId,
-      schoolId,
-      studentId,
-      located,
-      textsWithheld,
-      createdAt: now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  send(
+    db
+      .insertInto('alerts')
+      .values({ id, userId, schoolId, studentId, located, textsWithheld, createdAt: now, ...cry }),
+  );
   if (fix) {
-    await addPing(db, 'alertId', id, fix);
+    addPing(work, 'alertId', id, fix);
   }
 
-  const emergency = { id, kind: cry.kind, person, schoolId, studentId, textsWithheld };
-  const circle = await circleOf(db, emergency);
+  const emergency = { textsWithheld, ...raising };
   const particulars = particularsOf(emergency, fix, now);
   raised[cry.kind](work, reachable(emergency, circle), particulars, about(emergency));
   const volunteers =
     fix && isWorthSearching(fix, now) && isSos(cry.kind)
       ? await callVolunteers(work, emergency, fix, circle)
       : [];
-  await recordTold(work, id, [...circle, ...volunteers]);
+  recordTold(work, id, [...circle, ...volunteers]);
   return id;
 }

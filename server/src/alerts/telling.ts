@@ -33,7 +33,10 @@ export interface Told extends Recipient {
 }
 
 /** The school's admins and security as they are now, and for an SOS the family and contacts too. */
-export async function circleOf(db: Db, emergency: Emergency): Promise<Told[]> {
+export async function circleOf(
+  db: Db,
+  emergency: Omit<Emergency, 'textsWithheld'>,
+): Promise<Told[]> {
   const { kind, schoolId, studentId } = emergency;
   const { userId } = emergency.person;
   const staff = db
@@ -64,16 +67,17 @@ export async function circleOf(db: Db, emergency: Emergency): Promise<Told[]> {
   return [...new Map(closestLast.map(one => [one.userId, one])).values()];
 }
 
-export async function recordTold({ db, now }: Work, alertId: string, people: Told[]) {
+export function recordTold({ db, now, send }: Work, alertId: string, people: Told[]): void {
   if (people.length === 0) {
     return;
   }
   const rows = people.map(({ userId, role, distanceMetres }) => ({ userId, role, distanceMetres }));
-  await db
-    .insertInto('alertRecipients')
-    .values(rows.map(row => ({ ...row, alertId, notifiedAt: now })))
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  send(
+    db
+      .insertInto('alertRecipients')
+      .values(rows.map(row => ({ ...row, alertId, notifiedAt: now })))
+      .onConflict(conflict => conflict.doNothing()),
+  );
 }
 
 /** A recipient without a number gets the notice and no text. */

@@ -90,7 +90,7 @@ export const addCalendarEntry = (
     }
     const hours = setsHours(body.kind) ? {} : { startTime: null, endTime: null };
     const values = { ...body, ...hours, schoolId, classIds: classes.map(row => row.id).sort() };
-    await takeTurns(work.db, `calendar ${schoolId}`);
+    takeTurns(work, `calendar ${schoolId}`);
     const newest = await work.db
       .selectFrom('calendarEntries')
       .selectAll()

@@ -1,9 +1,9 @@
 import { SECOND, after } from '@school-safety/core/common';
 import { sql } from 'kysely';
-import type { Reader } from '../platform/context';
 import type { Db } from '../platform/database';
 import { compiledOnce } from '../platform/database/compiled-once';
 import { anyId } from '../platform/sql';
+import type { Work } from '../platform/work';
 import { calendarColumn, type Calendar } from './calendar-queries';
 import type { DayRow, StoredEvent } from './tables';
 
@@ -72,13 +72,13 @@ export async function readRecords(
   };
 }
 
-export async function writeRecords(
-  { db, now }: Reader,
+export function writeRecords(
+  { send, now }: Work,
   events: StoredEvent[],
   rows: DayRow[],
   gatesHeardFrom: string[],
-): Promise<void> {
-  await sql`
+): void {
+  send(sql`
     with events as (
       insert into attendance_events (school_id, student_id, day, client_id, type, source, at,
         confirmed, undoes, gate_id, confidence, recorded_by, reason)
@@ -101,5 +101,5 @@ export async function writeRecords(
     on conflict (student_id, day) do update set
       status = excluded.status, whereabouts = excluded.whereabouts, entry_at = excluded.entry_at,
       exit_at = excluded.exit_at, handed_over = excluded.handed_over,
-      notice_due_at = excluded.notice_due_at, absence_told = excluded.absence_told`.execute(db);
+      notice_due_at = excluded.notice_due_at, absence_told = excluded.absence_told`);
 }

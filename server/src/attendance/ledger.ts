@@ -127,10 +127,13 @@ export async function openSharedLedger(
   }
 
   const schoolIds = distinct(keys.map(key => key.schoolId));
-  const locked = await lockStudents(db, schoolIds, distinct(keys.map(key => key.studentId)));
-  const students = new Map(locked.map(student => [student.id, student]));
+  const studentIds = distinct(keys.map(key => key.studentId));
   const days = distinct(keys.map(key => key.day)).sort();
-  const known = await readRecords(db, schoolIds, [...students.keys()], days);
+  const [locked, known] = await Promise.all([
+    lockStudents(db, schoolIds, studentIds),
+    readRecords(db, schoolIds, studentIds, days),
+  ]);
+  const students = new Map(locked.map(student => [student.id, student]));
   const schools = new Map(
     known.schools.map(({ id: schoolId, calendar, gates }) => {
       const { timeZone } = calendar;
@@ -159,7 +162,7 @@ export async function openSharedLedger(
     async save(gatesHeardFrom = []) {
       const changes = opened.flatMap(open => open.close() ?? []);
       const events = opened.flatMap(open => open.added);
-      await writeRecords(
+      writeRecords(
         work,
         events,
         changes.map(change => change.row),

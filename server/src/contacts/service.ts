@@ -31,7 +31,7 @@ export function saveContact(
   { name, phone }: BodyOf<typeof contactsApi.add>,
 ): Promise<Contact> {
   return transact(ctx, async work => {
-    await takeTurns(work.db, `contacts ${userId}`);
+    takeTurns(work, `contacts ${userId}`);
     const contacts = await listContacts(work.db, userId);
     const existing = contacts.find(one => (contactId ? one.id === contactId : one.phone === phone));
     if (contactId && !existing) {

@@ -27,7 +27,7 @@ const recordMatch = batched(
     transact(ctx, async work => {
       if (matches.length > 1) {
         // If one child is locked for long, this fails and each scan is recorded on its own.
-        await sql`set local lock_timeout = '50ms'`.execute(work.db);
+        work.send(sql`set local lock_timeout = '50ms'`);
       }
       const at = work.now.toISOString();
       return recordSightings(

@@ -36,7 +36,7 @@ export function startJourney(
   const { userId } = caller;
   return transact(ctx, async work => {
     const { db, now } = work;
-    await takeTurns(db, `journeys ${userId}`);
+    takeTurns(work, `journeys ${userId}`);
     const retried = await db
       .selectFrom('journeys')
       .select('id')
@@ -105,7 +105,7 @@ export function pingJourney(ctx: Context, caller: Caller, journeyId: string, pin
     const progress = afterFix(journey.progress, fix, decodeRoute(journey.routePolyline));
     // Moving on does not answer a check: someone else may have the phone.
     const dueAt = journey.concern ? journey.dueAt : nextCheckAt(progress, journey.expectedArrival);
-    await addPing(work.db, 'journeyId', journeyId, fix);
+    addPing(work, 'journeyId', journeyId, fix);
     await work.db
       .updateTable('journeys')
       .set({ progress: JSON.stringify(progress), dueAt })

@@ -3,6 +3,7 @@ import type { Fix } from '@school-safety/core/geo';
 import { sql } from 'kysely';
 import type { Db } from '../platform/database';
 import type { RouteOptions } from '../platform/http/route';
+import type { Work } from '../platform/work';
 
 type Trail = 'alertId' | 'journeyId';
 
@@ -10,11 +11,8 @@ type Trail = 'alertId' | 'journeyId';
 export const PING_ROUTE: RouteOptions = { limit: { count: 120, windowMs: MINUTE } };
 
 /** Only the newest fix is ever read, so no other is kept. The alert or journey must be locked. */
-export async function addPing(db: Db, trail: Trail, id: string, fix: Fix): Promise<void> {
-  await db
-    .insertInto('locationPings')
-    .values({ ...fix, at: new Date(fix.at), [trail]: id })
-    .execute();
+export function addPing({ db, send }: Work, trail: Trail, id: string, fix: Fix): void {
+  send(db.insertInto('locationPings').values({ ...fix, at: new Date(fix.at), [trail]: id }));
   const newest = db
     .selectFrom('locationPings')
     .select('position')
@@ -22,11 +20,7 @@ export async function addPing(db: Db, trail: Trail, id: string, fix: Fix): Promi
     .orderBy('at', 'desc')
     .orderBy('position', 'desc')
     .limit(1);
-  await db
-    .deleteFrom('locationPings')
-    .where(trail, '=', id)
-    .where('position', '<>', newest)
-    .execute();
+  send(db.deleteFrom('locationPings').where(trail, '=', id).where('position', '<>', newest));
 }
 
 export async function erasePings(db: Db, trail: Trail, id: string): Promise<void> {

@@ -95,7 +95,7 @@ export function sendMessage(
   const { userId: senderId, name: senderName } = caller;
   return transact(ctx, async work => {
     const { db, now } = work;
-    await takeTurns(db, `thread ${threadId}`);
+    takeTurns(work, `thread ${threadId}`);
     const thread = await threadFor(db, await partyOf(work, caller), threadId);
     const retried = await db
       .selectFrom('messages')

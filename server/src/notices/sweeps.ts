@@ -29,7 +29,7 @@ async function textUnfetched(work: Work): Promise<boolean> {
       ? [{ ...sms, ...delivery, noticeId: id, studentId: data.studentId }]
       : [],
   );
-  await queueTexts(work, texts);
+  queueTexts(work, texts);
   await work.db
     .updateTable('notices')
     .set(row => ({

@@ -113,7 +113,7 @@ export async function textCodes(shift: Shift, children: Child[], people: Person[
     });
     return { ...content, phone, schoolId, studentId, lane: 'pickupCode' as const };
   });
-  await queueTexts(shift, texts);
+  queueTexts(shift, texts);
 }
 
 /** The child and the person, once it is certain that the one may still collect the other today. */

@@ -56,7 +56,7 @@ async function close<Outcome extends HandedOver | Refusal | undefined>(
   const unsettled = candidates
     .map(({ child }) => child)
     .filter(child => child.state === 'verified' && child.checkId === check.id);
-  await move(shift, unsettled, 'lapse');
+  move(shift, unsettled, 'lapse');
   await shift.db
     .updateTable('pickupChecks')
     .set({ closedAt: shift.now, outcome: JSON.stringify(outcome) })

@@ -40,12 +40,12 @@ export async function handOver(
   const { at, guardianshipId, collectorName, relation, method } = details;
   const { studentId, round } = child;
   if (child.state === 'released') {
-    await move(shift, [child], 'verify', { verifiedAt: at });
+    move(shift, [child], 'verify', { verifiedAt: at });
   }
   const gateId = gate.id;
   const event = { ...details, kind: 'handed_over', studentId, round, gateId } as const;
   const handoverId = await recordEvent(shift, event);
-  await move(shift, [child], 'approve', { handoverId, handedOverAt: at });
+  move(shift, [child], 'approve', { handoverId, handedOverAt: at });
   await endCodes(shift, [guardianshipId], 'used');
   await logHandoverExits(shift, shift.caller, [{ studentId, handoverId, at, gateId }]);
   await closeUncollectedAlerts(shift, [{ studentId, at }]);
@@ -88,7 +88,7 @@ export const undoHandover = (ctx: Context, caller: StaffCaller, handoverId: stri
       throw pickupProblems.undo_too_late();
     }
     const wait = child.goesHome === 'guardian' ? await expectedFrom(shift, now) : {};
-    await move(shift, [child], 'undo', { releasedAt: child.releasedAt ?? now, ...wait });
+    move(shift, [child], 'undo', { releasedAt: child.releasedAt ?? now, ...wait });
     await db
       .updateTable('pickupEvents')
       .set({ undoneAt: now })

@@ -81,7 +81,7 @@ async function reportIncident(
   const gateId = gate.id;
   const id = await recordEvent(shift, { ...details, kind: 'incident', studentId, gateId, reason });
   if (!isCollected(child.state)) {
-    await move(shift, [child], 'report', { handoverId: id, handedOverAt: at });
+    move(shift, [child], 'report', { handoverId: id, handedOverAt: at });
     const exit = { type: 'exit', source: 'manual', confirmed: true } as const;
     await recordGateEvents(shift, shift.caller, [
       { ...exit, clientId: exitIdOf(id), studentId, gateId, at: at.toISOString() },
@@ -133,7 +133,7 @@ export const syncHandovers = syncEach<OfflineHandover>(async (scene, sent) => {
   };
   const reason = incidentOf({ ...child, at, bar });
   if (!reason && child.state === 'rejected') {
-    await move(shift, [child], 'requeue');
+    move(shift, [child], 'requeue');
   }
   await (reason ? reportIncident(shift, child, given, reason) : handOver(shift, child, given));
   return reason ? 'incident' : 'handed_over';

@@ -77,7 +77,7 @@ export async function report(shift: Shift, attempt: Attempt, denial: Denial): Pr
 export async function refuse(shift: Shift, attempt: Attempt, denials: Denial[]): Promise<Refusal> {
   const children = denials.map(denial => denial.child);
   const queued = children.filter(child => isInQueue(child.state));
-  await move(shift, queued, 'reject', { rejectedAt: shift.now });
+  move(shift, queued, 'reject', { rejectedAt: shift.now });
   for (const denial of denials) {
     await report(shift, attempt, denial);
   }

@@ -87,13 +87,13 @@ async function release(shift: Shift, children: Child[], early: boolean): Promise
   for (const child of fetched) {
     const time = askedFor.get(child.studentId);
     if (time && time > now) {
-      await move(shift, [child], 'release', { ...change, ...(await expectedFrom(shift, time)) });
+      move(shift, [child], 'release', { ...change, ...(await expectedFrom(shift, time)) });
     }
   }
   const waiting = () => children.filter(child => child.state === 'waiting');
   const expected = await expectedFrom(shift, now);
-  await move(shift, waiting().filter(isFetched), 'release', { ...change, ...expected });
-  await move(shift, waiting(), 'release', change);
+  move(shift, waiting().filter(isFetched), 'release', { ...change, ...expected });
+  move(shift, waiting(), 'release', change);
 
   await tellGuardians(shift, children, child => {
     if (early) {
@@ -165,7 +165,7 @@ export const requeue = (ctx: Context, caller: StaffCaller, studentId: string) =>
   onShift(ctx, caller, async shift => {
     const child = await lockChild(shift, studentId);
     if (!isInQueue(child.state)) {
-      await move(shift, [child], 'requeue');
+      move(shift, [child], 'requeue');
       await recordEvent(shift, { kind: 'requeued', studentId });
     }
   });

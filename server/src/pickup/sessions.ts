@@ -10,7 +10,7 @@ import { lockStudents } from '../attendance';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database';
 import type { StaffCaller } from '../platform/http/route';
-import { anyOf, notFound } from '../platform/sql';
+import { anyId, idList, notFound } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
 import { idsOf, schoolDay, type Child, type SchoolDay } from './children';
 import type { PickupTables } from './tables';
@@ -56,10 +56,12 @@ export async function lockChildren(
   studentIds: string[],
   among = shift.children,
 ): Promise<Child[]> {
-  await lockStudents(shift.db, shift.schoolId, studentIds);
-  const children = await among.where('students.id', '=', anyOf(studentIds)).execute();
+  const [, children] = await Promise.all([
+    lockStudents(shift.db, shift.schoolId, studentIds),
+    among.where('students.id', '=', anyId(studentIds)).execute(),
+  ]);
   const back = children.filter(child => child.storedState && child.storedState !== child.state);
-  await move(
+  move(
     shift,
     back.map(child => Object.assign(child, { state: 'handed_over' as const })),
     'comeBack',
@@ -86,12 +88,12 @@ type Changes = Updateable<PickupTables['pickupSessions']>;
 const JOINS_QUEUE: PickupMove[] = ['release', 'requeue', 'undo'];
 
 /** The only way that a state changes. It updates the given children too. */
-export async function move(
-  { db, schoolId, day }: Shift,
+export function move(
+  { db, send, schoolId, day }: Shift,
   children: Child[],
   step: PickupMove,
   changes: Changes = {},
-): Promise<void> {
+): void {
   const states = children.map(child => {
     const next = stateAfter(child.state, step);
     if (!next) {
@@ -105,21 +107,23 @@ export async function move(
   }
   const fresh = children.filter(child => child.storedState === null);
   if (fresh.length > 0) {
-    await db
-      .insertInto('pickupSessions')
-      .columns(['schoolId', 'day', 'studentId'])
-      .expression(sql`select ${schoolId}::uuid, ${day}::date, unnest(${idsOf(fresh)}::uuid[])`)
-      .execute();
+    send(
+      db
+        .insertInto('pickupSessions')
+        .columns(['schoolId', 'day', 'studentId'])
+        .expression(sql`select ${schoolId}::uuid, ${day}::date, unnest(${idList(idsOf(fresh))})`),
+    );
   }
   const rounds = JOINS_QUEUE.includes(step) ? 1 : 0;
   const settled = isCollected(state) ? { chaseAt: null } : { handoverId: null, handedOverAt: null };
   const values = { ...settled, ...changes, state };
-  await db
-    .updateTable('pickupSessions')
-    .set({ ...values, round: sql`round + ${rounds}` })
-    .where('day', '=', day)
-    .where('studentId', '=', anyOf(idsOf(children)))
-    .execute();
+  send(
+    db
+      .updateTable('pickupSessions')
+      .set({ ...values, round: sql`round + ${rounds}` })
+      .where('day', '=', day)
+      .where('studentId', '=', anyId(idsOf(children))),
+  );
   for (const child of children) {
     Object.assign(child, values, { storedState: state, round: (child.round ?? 0) + rounds });
   }

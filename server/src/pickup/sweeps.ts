@@ -43,7 +43,7 @@ const lapseChecks: Sweep = {
       ctx,
       now =>
         sql`sessions.state = 'verified' and sessions.verified_at <= ${after(now, -CHECK_LIFETIME)}`,
-      (shift, children) => move(shift, children, 'lapse'),
+      async (shift, children) => move(shift, children, 'lapse'),
     ),
 };
 

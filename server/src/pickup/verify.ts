@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { dayOf } from '@school-safety/core/common';
 import {
   barOf,
@@ -14,7 +15,6 @@ import { readerOf, type Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { notFound } from '../platform/sql';
 import { idsOf, summaryOf, type Child } from './children';
-import type { Code } from './codes';
 import { identify, type Claim } from './identify';
 import { collectorOf, likenessOf, peopleIn, type Person } from './people';
 import { refuse, report, type Attempt, type Denial } from './refusals';
@@ -34,18 +34,28 @@ const DEAD_CODES = {
   refused: pickupProblems.pickup_code_refused,
 };
 
-/** One tie for each child on the roll: the one that the claim names, or else the latest. */
-async function lockTies(shift: Shift, { userId, guardianshipId }: Claim): Promise<Tie[]> {
-  const claimed = peopleIn(shift.db, shift.schoolId).where(row =>
+/**
+ * The claim's code, and one tie for each child on the roll: the one that the claim names, or else
+ * the latest. Both are read after the children are locked.
+ */
+async function lockClaim(shift: Shift, { userId, guardianshipId, codeId }: Claim) {
+  const { db, schoolId, day } = shift;
+  const claimed = peopleIn(db, schoolId).where(row =>
     row('guardianships.id', '=', guardianshipId).or('guardianships.userId', '=', userId),
   );
-  const children = await lockChildren(shift, idsOf(await claimed.execute()));
-  const people = await claimed.execute();
-  return children.flatMap(child => {
+  const [children, people, code] = await Promise.all([
+    lockChildren(shift, idsOf(await claimed.execute())),
+    claimed.execute(),
+    codeId === null
+      ? undefined
+      : db.selectFrom('pickupCodes').selectAll().where('id', '=', codeId).executeTakeFirstOrThrow(),
+  ]);
+  const ties = children.flatMap((child): Tie[] => {
     const own = people.filter(person => person.studentId === child.studentId);
     const person = own.find(({ id }) => id === guardianshipId) ?? own.at(-1);
-    return person ? { child, person, bar: barOf(person, shift.day) } : [];
+    return person ? [{ child, person, bar: barOf(person, day) }] : [];
   });
+  return { ties, code };
 }
 
 const denialsOf = (ties: Tie[]): Denial[] =>
@@ -60,19 +70,14 @@ function bestKnown(ties: Tie[]): Tie | undefined {
   return ties.toSorted((one, other) => rank(other) - rank(one))[0];
 }
 
-const codeById = async ({ db }: Shift, codeId: string | null): Promise<Code | undefined> =>
-  codeId === null
-    ? undefined
-    : db.selectFrom('pickupCodes').selectAll().where('id', '=', codeId).executeTakeFirstOrThrow();
-
-async function openCheck(
+function openCheck(
   shift: Shift,
   caller: StaffCaller,
   { person, gate, method }: Attempt & { method: Proof['method'] },
   claim: Claim,
   ties: Tie[],
-): Promise<PickupCheck> {
-  const { db, now, schoolId, day } = shift;
+): PickupCheck {
+  const { db, send, now, schoolId, day } = shift;
   const allowed = ties.filter(tie => !tie.bar);
   const entries: CheckEntry[] = allowed.map(({ child, person: { id, relation } }) => ({
     studentId: child.studentId,
@@ -80,10 +85,10 @@ async function openCheck(
     relation: id === claim.guardianshipId ? person.relation : relation,
     round: isInQueue(child.state) ? child.round : null,
   }));
-  const { id: checkId } = await db
-    .insertInto('pickupChecks')
-    .values({
-      ...likenessOf(person),
+  const checkId = randomUUID();
+  send(
+    db.insertInto('pickupChecks').values({
+      id: checkId,
       schoolId,
       day,
       gateId: gate.id,
@@ -92,12 +97,12 @@ async function openCheck(
       codeId: claim.codeId,
       entries: JSON.stringify(entries),
       createdAt: now,
-    })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+      ...likenessOf(person),
+    }),
+  );
   if (method !== 'list') {
     const released = allowed.map(tie => tie.child).filter(child => child.state === 'released');
-    await move(shift, released, 'verify', { checkId, verifiedAt: now });
+    move(shift, released, 'verify', { checkId, verifiedAt: now });
   }
   return {
     outcome: 'match',
@@ -125,12 +130,13 @@ export async function verify(
   proof: Proof,
 ): Promise<PickupCheck | Refusal> {
   const reader = readerOf(ctx);
-  const gate = await gateIn(reader.db, caller.staff.schoolId, gateId);
   const claim = await identify(reader, caller, dayOf(reader.now, caller.staff.timeZone), proof);
 
   return onShift(ctx, caller, async shift => {
-    const ties = await lockTies(shift, claim);
-    const code = await codeById(shift, claim.codeId);
+    const [gate, { ties, code }] = await Promise.all([
+      gateIn(shift.db, shift.schoolId, gateId),
+      lockClaim(shift, claim),
+    ]);
     const named = ties.find(tie => tie.person.id === claim.guardianshipId);
     const lead = proof.method === 'face' ? bestKnown(ties) : named;
     if (!lead) {

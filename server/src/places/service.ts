@@ -26,8 +26,9 @@ function toReport(row: Selectable<Tables['unsafeReports']>): UnsafeReport {
 }
 
 export function reportPlace(ctx: Context, userId: string, body: BodyOf<typeof placesApi.report>) {
-  return transact(ctx, async ({ db, now }) => {
-    await takeTurns(db, `reports ${userId}`);
+  return transact(ctx, async work => {
+    const { db, now } = work;
+    takeTurns(work, `reports ${userId}`);
     const own = await db
       .selectFrom('unsafeReports')
       .selectAll()

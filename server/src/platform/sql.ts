@@ -1,7 +1,7 @@
 import type { Problem } from '@school-safety/core/common';
 import { commonProblems } from '@school-safety/core/common';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from './database';
+import type { Work } from './work';
 
 /** For `.where(column, '=', anyOf(ids))`: one parameter however long, or empty, the list is. */
 export const anyOf = <Value extends string>(values: readonly Value[]): RawBuilder<Value> =>
@@ -36,6 +36,6 @@ export const onViolation =
   };
 
 /** Makes transactions that name the same subject take turns, without locking any row. */
-export async function takeTurns(db: Db, subject: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`.execute(db);
+export function takeTurns({ send }: Work, subject: string): void {
+  send(sql`select pg_advisory_xact_lock(hashtextextended(${subject}, 0))`);
 }

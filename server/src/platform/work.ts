@@ -1,21 +1,30 @@
 import type { Context, Reader } from './context';
+import { isDeadlock } from './database/errors';
+import { pipelined, type Send } from './database/transaction';
 import { InboxGateway } from './push/inbox-gateway';
 
 /** One transaction, with all that must happen if and only if it commits. */
 export interface Work extends Reader {
+  send: Send;
   push: InboxGateway;
   afterCommit(effect: (ctx: Context) => void): void;
 }
 
-/** Inside `job`, use `work.db` alone: the embedded database has one connection. */
-export async function transact<Result>(
-  ctx: Context,
-  job: (work: Work) => Promise<Result>,
-): Promise<Result> {
+type Job<Result> = (work: Work) => Promise<Result>;
+
+/**
+ * Inside `job`, use `work.db` alone: the embedded database has one connection. A job that loses a
+ * deadlock runs once more, behind the winner, so its effects belong in `afterCommit`.
+ */
+export const transact = <Result>(ctx: Context, job: Job<Result>): Promise<Result> =>
+  attempt(ctx, job).catch(error => (isDeadlock(error) ? attempt(ctx, job) : Promise.reject(error)));
+
+async function attempt<Result>(ctx: Context, job: Job<Result>): Promise<Result> {
   const effects: ((ctx: Context) => void)[] = [];
-  const result = await ctx.db.transaction().execute(async db => {
+  const result = await pipelined(ctx.db, async (db, send) => {
     const base = {
       db,
+      send,
       keys: ctx.keys,
       now: ctx.clock.now(),
       afterCommit: (effect: (ctx: Context) => void) => void effects.push(effect),

@@ -33,7 +33,7 @@ export async function checkIn(
   const jpeg = photo ? await preparePhoto(photo, 'large') : null;
   return transact(ctx, async work => {
     const { db, now } = work;
-    await takeTurns(db, `visitors ${schoolId}`);
+    takeTurns(work, `visitors ${schoolId}`);
     const retried = await db
       .selectFrom('visitors')
       .selectAll()

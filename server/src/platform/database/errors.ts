@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { OperatorError } from '../operator-error';
 
 export class DatabaseUnavailableError extends OperatorError {
@@ -19,3 +20,6 @@ export class FolderInUseError extends OperatorError {
 
 /** Whether the connection was lost or refused, so that the same request may work later. */
 export const isUnavailable = (error: unknown): boolean => error instanceof DatabaseUnavailableError;
+
+export const isDeadlock = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.code === '40P01';

@@ -28,7 +28,7 @@ types.setTypeParser(pg.types.builtins.DATE, String);
 types.setTypeParser(DATE_ARRAY, parseTextArray);
 
 export function createPool(config: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ types, ...config });
+  const pool = new pg.Pool({ types, pipeline: true, ...config });
   // The pool has already dropped the idle connection that failed; the next query opens another.
   pool.on('error', () => undefined);
   return pool;
@@ -52,6 +52,7 @@ export function statementPool(pool: pg.Pool): PostgresPool {
 
 function preparing(client: pg.PoolClient): PostgresPoolClient {
   const names = new Map<string, string>();
+  const { stream } = client.connection;
   let lost = false;
   client.on('error', () => (lost = true));
 
@@ -64,14 +65,29 @@ function preparing(client: pg.PoolClient): PostgresPoolClient {
     return names.get(text);
   }
 
-  async function query(text: string, values: unknown[]) {
-    try {
-      return await client.query({ text, values, name: nameOf(text, values) });
-    } catch (error) {
-      lost ||= error instanceof pg.DatabaseError && CONNECTION_LOST.test(error.code ?? '');
-      throw lost ? new DatabaseUnavailableError(error) : error;
+  function explain(error: Error): Error {
+    const isFromDatabase = error instanceof pg.DatabaseError;
+    lost ||= isFromDatabase && CONNECTION_LOST.test(error.code ?? '');
+    const explained = lost ? new DatabaseUnavailableError(error) : error;
+    // The database never heard of this statement, and would run a commit that is sent after it.
+    if (!isFromDatabase) {
+      lost = true;
+      stream.destroy();
     }
+    return explained;
   }
+
+  const query = (text: string, values: unknown[]) =>
+    new Promise((resolve, reject) => {
+      // Statements that are sent together leave in one write.
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+      // Given an object in place of the text, `pg` makes a slow copy of it.
+      const statement = new pg.Query(text, values, (error, result) =>
+        error ? reject(explain(error)) : resolve(result),
+      );
+      client.query(Object.assign(statement, { name: nameOf(text, values) }));
+    });
 
   return {
     // Kysely's other overload takes a cursor, which nothing here uses.

@@ -40,7 +40,7 @@ export class InboxGateway implements PushGateway {
     if (notices.length === 0) {
       return;
     }
-    const { db, now } = this.work;
+    const { send, now } = this.work;
     const textedOriginals = await this.supersedeOriginals(notices);
     const texts: Text[] = [];
     const smsDueAt = after(now, SMS_AFTER_UNFETCHED_FOR).toISOString();
@@ -69,14 +69,14 @@ export class InboxGateway implements PushGateway {
       };
     });
     // One parameter for any number of rows keeps this a single prepared statement.
-    await sql`
+    send(sql`
       insert into notices
         (id, user_id, school_id, subject, title, body, data, texted, sms, sms_due_at, created_at)
       select *, ${now}::timestamptz from json_to_recordset(${JSON.stringify(rows)}::text::json) as notice (
         id uuid, "userId" uuid, "schoolId" uuid, subject text, title text, body text, data jsonb,
         texted boolean, sms jsonb, "smsDueAt" timestamptz
-      )`.execute(db);
-    await queueTexts(this.work, texts);
+      )`);
+    queueTexts(this.work, texts);
     const readers = new Set(notices.map(notice => notice.userId));
     this.work.afterCommit(({ bus }) => readers.forEach(userId => bus.publish(inboxTopic(userId))));
   }

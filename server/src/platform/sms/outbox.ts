@@ -33,7 +33,7 @@ const SENT_AT_ONCE = 50;
 // Longer than a sender may take, so that no other process picks up a text in flight.
 const LEASE = MINUTE;
 
-export async function queueTexts(work: Omit<Work, 'push'>, texts: Text[]): Promise<void> {
+export function queueTexts(work: Omit<Work, 'push'>, texts: Text[]): void {
   const rows = texts.map(({ templateId, variables, text, createdAt = work.now, ...delivery }) => {
     const { phone, lane, schoolId, studentId, subject } = delivery;
     const id = randomUUID();
@@ -52,21 +52,22 @@ export async function queueTexts(work: Omit<Work, 'push'>, texts: Text[]): Promi
     };
   });
   for (const chunk of chunksOf(rows)) {
-    await work.db.insertInto('smsOutbox').values(chunk).execute();
-    work.afterCommit(startSending);
+    work.send(work.db.insertInto('smsOutbox').values(chunk));
+  }
+  for (const routine of new Set(rows.map(row => row.lane === 'routine'))) {
+    work.afterCommit(ctx => startSending(ctx, routine));
   }
 }
 
 // Routine texts have a loop of their own, so that a slow gateway never holds a code behind them.
-function startSending(ctx: Context): void {
-  ctx.background.run('send urgent texts', () => sendDue(ctx, false));
-  ctx.background.run('send routine texts', () => sendDue(ctx, true));
+function startSending(ctx: Context, routine: boolean): void {
+  ctx.background.run(`send ${routine ? 'routine' : 'urgent'} texts`, () => sendDue(ctx, routine));
 }
 
 export const smsRetries: Sweep = {
   name: 'retry texts',
   everyMs: 5 * SECOND,
-  run: async ctx => startSending(ctx),
+  run: async ctx => [false, true].forEach(routine => startSending(ctx, routine)),
 };
 
 async function sendDue(ctx: Context, routine: boolean): Promise<void> {
