@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { HOUR, MINUTE, after, dayOf } from '../common';
+import { HOUR, MINUTE, after, clockTimeOf, dayOf } from '../common';
 import {
   BARS,
   PICKUP_MOVES,
@@ -13,6 +13,7 @@ import {
   codeStanding,
   holdOf,
   incidentOf,
+  movedReleaseTime,
   proof,
   qrTextOf,
   stateAfter,
@@ -127,6 +128,32 @@ describe('an offline handover', () => {
         expect(incidentOf({ at: noon, bar, state, releasedAt, rejectedAt: noon }) === null).toBe(
           rightful,
         );
+      }),
+    );
+  });
+});
+
+describe('a release time', () => {
+  const anyClockTime = anyTime.map(time => clockTimeOf(time, 'UTC'));
+
+  test.each([
+    ['10:00', '11:00', '10:00'],
+    ['12:00', '11:00', '11:00'],
+    ['14:10', '11:00', '11:10'],
+    ['13:50', '16:00', '15:50'],
+    ['15:00', '23:30', '23:59'],
+  ])('of %s, when the day ends at %s and not 14:00, is %s', (usual, end, moved) => {
+    expect(movedReleaseTime(usual, '14:00', end)).toBe(moved);
+  });
+
+  test('stays on a usual day, follows the end, and never overtakes an earlier batch', () => {
+    const times = fc.tuple(anyClockTime, anyClockTime, anyClockTime, anyClockTime);
+    fc.assert(
+      fc.property(times, ([one, other, usualEnd, end]) => {
+        expect(movedReleaseTime(one, usualEnd, usualEnd)).toBe(one);
+        expect(movedReleaseTime(usualEnd, usualEnd, end)).toBe(end);
+        const moved = [one, other].sort().map(usual => movedReleaseTime(usual, usualEnd, end));
+        expect(moved).toEqual(moved.toSorted());
       }),
     );
   });

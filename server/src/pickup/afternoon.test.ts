@@ -1,3 +1,4 @@
+import { calendarApi } from '@school-safety/core/attendance';
 import { randomUUID } from 'node:crypto';
 import { alertsApi } from '@school-safety/core/alerts';
 import { attendanceApi } from '@school-safety/core/attendance';
@@ -60,6 +61,25 @@ describe('release', () => {
     world.jumpTo('15:00');
     expect(await day.release(day.guard, NO_BATCH)).toMatchObject({ released: 1 });
     expect(await day.onBoard()).toMatchObject({ status: 'waiting' });
+  });
+
+  test('follows the end of a day whose hours were changed', async () => {
+    const day = await openAfternoon(world);
+    world.jumpTo('10:59');
+    const hours = {
+      startTime: '08:00',
+      endTime: '11:00',
+      fromDay: world.today,
+      toDay: world.today,
+    };
+    await day.school.admin.call(calendarApi.add, {
+      body: { kind: 'hours', name: 'Half day', classIds: [], ...hours },
+    });
+    await failsWith(day.release(), 'release_too_early');
+    expect(await day.parent.call(pickupApi.mine)).toMatchObject([{ releaseTime: '11:00' }]);
+    world.jumpTo('11:00');
+    expect((await day.board()).batches).toMatchObject([{ releaseTime: '11:00', due: true }]);
+    expect(await day.release()).toMatchObject({ released: 1 });
   });
 
   test("is not another school's to make", async () => {

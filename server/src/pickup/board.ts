@@ -42,7 +42,7 @@ const tally = (today: SchoolDay, now: Date) =>
 type Tally = Awaited<ReturnType<typeof tally>>;
 
 async function batchesOf({ db, now }: Reader, today: SchoolDay, groups: Tally) {
-  const { schoolId, day, timeZone, endTime } = today;
+  const { schoolId, day, timeZone } = today;
   const named = await db
     .selectFrom('batches')
     .select(['id', 'name', 'releaseTime'])
@@ -56,8 +56,9 @@ async function batchesOf({ db, now }: Reader, today: SchoolDay, groups: Tally) {
     .where('day', '=', day)
     .execute();
   const hasUnbatched = groups.some(group => group.batchKey === NO_BATCH);
-  const rest = hasUnbatched ? [{ id: NO_BATCH, name: null, releaseTime: endTime }] : [];
+  const rest = hasUnbatched ? [{ id: NO_BATCH, name: null, releaseTime: null }] : [];
   return [...named, ...rest]
+    .map(batch => ({ ...batch, releaseTime: today.releaseTimeOf(batch.releaseTime) }))
     .sort((one, other) => one.releaseTime.localeCompare(other.releaseTime))
     .map((batch): BoardBatch => {
       const own = groups.filter(group => group.batchKey === batch.id);

@@ -1,5 +1,5 @@
 import { planOf } from '@school-safety/core/attendance';
-import type { PickupState } from '@school-safety/core/pickup';
+import { movedReleaseTime, type PickupState } from '@school-safety/core/pickup';
 import { sql, type RawBuilder } from 'kysely';
 import { loadCalendar } from '../attendance/calendar-queries';
 import { photoUrlOf } from '../photos/service';
@@ -20,7 +20,7 @@ export const BATCH_KEY: RawBuilder<string> = sql`
 export async function schoolDay(db: Db, schoolId: string, day: string) {
   const calendar = await loadCalendar(db, schoolId, day, day);
   const singledOut = calendar.entries.flatMap(entry => entry.classIds);
-  const isOpen = planOf(calendar, day).open;
+  const { open: isOpen, endTime } = planOf(calendar, day);
   const exceptions = singledOut.filter(classId => planOf(calendar, day, classId).open !== isOpen);
   const hasSchool = sql<boolean>`((students.class_id = any(${exceptions}::uuid[])) <> ${isOpen})`;
 
@@ -59,7 +59,9 @@ export async function schoolDay(db: Db, schoolId: string, day: string) {
     schoolId,
     day,
     timeZone: calendar.timeZone,
-    endTime: calendar.endTime,
+    /** Children in no batch have no usual time, and go when school ends. */
+    releaseTimeOf: (usual: string | null) =>
+      usual === null ? endTime : movedReleaseTime(usual, calendar.endTime, endTime),
     isAway,
     roll: everyone.where(onRoll(day)),
     children: withdrawnToo.where(onRoll(day)),

@@ -45,7 +45,7 @@ export async function readOwnPickups(reader: Reader, userId: string): Promise<Ow
           schoolName,
           timeZone: today.timeZone,
           day,
-          releaseTime: releaseTime ?? today.endTime,
+          releaseTime: today.releaseTimeOf(releaseTime),
           state,
           isGuardian,
           code: code ? reveal(keys, code, studentId) : null,

@@ -26,9 +26,10 @@ import {
 
 /** A batch is open once its time has come, or once an admin has released it. */
 async function isOpen(shift: Shift, batchKey: string): Promise<boolean> {
-  const { db, now, schoolId, day, timeZone, endTime } = shift;
-  const time =
-    batchKey === NO_BATCH ? endTime : (await batchIn(db, schoolId, batchKey)).releaseTime;
+  const { db, now, schoolId, day, timeZone } = shift;
+  const time = shift.releaseTimeOf(
+    batchKey === NO_BATCH ? null : (await batchIn(db, schoolId, batchKey)).releaseTime,
+  );
   const released = await db
     .selectFrom('batchReleases')
     .select('releasedAt')
