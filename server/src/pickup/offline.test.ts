@@ -65,6 +65,41 @@ test('a stop made offline alerts the admin once it syncs, with its own time', as
   ]);
 });
 
+test('a rejection made offline holds a child who is still there, and spends the code', async () => {
+  const day = await openAfternoon(world);
+  const driver = await day.school.addCollector(day.parent, day.studentId);
+  await day.release();
+  const qr = await day.qrOf(driver.person);
+  const refusal = { ...day.offline({ guardianshipId: driver.guardianshipId }), reason: 'other' };
+  const syncRefusal = () =>
+    day.guard.call(pickupApi.syncRefusals, { body: { refusals: [refusal] } });
+  world.jumpTo('14:10');
+  await syncRefusal();
+  expect(await day.onBoard()).toMatchObject({ state: 'rejected' });
+  await failsWith(day.verify(qr), 'pickup_code_refused');
+
+  await day.guard.call(pickupApi.requeue, { params: { studentId: day.studentId } });
+  await syncRefusal();
+  expect(await day.onBoard()).toMatchObject({ state: 'released' });
+});
+
+test.each(['before', 'after'])(
+  'the rightful handover that followed an offline rejection stands when it syncs %s it',
+  async order => {
+    const day = await openAfternoon(world);
+    const driver = await day.school.addCollector(day.parent, day.studentId);
+    await day.release();
+    const refusal = { ...day.offline({ guardianshipId: driver.guardianshipId }), reason: 'other' };
+    world.jumpTo('14:01');
+    const steps = [
+      async () => expect(await day.sync([day.offline()])).toEqual(['handed_over']),
+      () => day.guard.call(pickupApi.syncRefusals, { body: { refusals: [refusal] } }),
+    ];
+    for (const step of order === 'before' ? steps : steps.reverse()) await step();
+    expect(await day.onBoard()).toMatchObject({ state: 'handed_over' });
+  },
+);
+
 test('a rightful handover keeps its time, is marked as offline, and syncs once', async () => {
   const day = await openAfternoon(world);
   await day.release();

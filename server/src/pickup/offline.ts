@@ -1,10 +1,12 @@
 import { MAX_EVENT_AGE } from '@school-safety/core/attendance';
-import { after } from '@school-safety/core/common';
+import { after, dayOf } from '@school-safety/core/common';
 import {
   CHECK_LIFETIME,
+  CLOCK_TOLERANCE,
   barAt,
   incidentOf,
   isCollected,
+  isInQueue,
   type IncidentReason,
   type OfflineDecision,
   type OfflineHandover,
@@ -18,6 +20,7 @@ import type { StaffCaller } from '../platform/http/route';
 import { transact, type Work } from '../platform/work';
 import { openAlert } from './alerting';
 import type { Child } from './children';
+import { endCodes } from './codes';
 import { recordEvent } from './events';
 import { exitIdOf, handOver, subjectOf, type Handover } from './handovers';
 import { pickupIncident } from './notices';
@@ -139,10 +142,17 @@ export const syncHandovers = syncEach<OfflineHandover>(async (scene, sent) => {
   return reason ? 'incident' : 'handed_over';
 });
 
-/** It alerts but holds nobody: the child may rightly have gone home since. */
+/** No gate knew of the hold until now, so a handover that one has already queued must stand. */
+const HOLD_KNOWN_AFTER = 2 * CLOCK_TOLERANCE;
+
+/** It holds the child like any rejection, unless they have gone home since. */
 export const syncRefusals = syncEach<OfflineRefusal>(
   async ({ shift, child, person, gate, at, bar }, { clientId, reason, note }) => {
     const attempt = { person, gate, at, clientId, note, method: 'offline' } as const;
+    if (isInQueue(child.state) && !child.out && shift.day === dayOf(shift.now, shift.timeZone)) {
+      move(shift, [child], 'reject', { rejectedAt: after(shift.now, HOLD_KNOWN_AFTER) });
+      await endCodes(shift, [person.id], 'refused');
+    }
     await report(shift, attempt, { child, guardianshipId: person.id, reason: bar ?? reason });
     return 'refused';
   },
