@@ -4,6 +4,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { loadCalendar } from '../attendance/calendar-queries';
 import { photoUrlOf } from '../photos/service';
 import type { Db } from '../platform/database';
+import { asAverage } from '../platform/sql';
 import { onRoll } from '../students/queries';
 
 // A child who entered again after a handover is waiting again, even before the row says so.
@@ -28,22 +29,23 @@ export async function schoolDay(db: Db, schoolId: string, day: string) {
   const isAway = sql<boolean>`(coalesce(attendance.whereabouts, 'not_arrived') = 'not_arrived'
     and (not ${hasSchool} or coalesce(attendance.status in ('absent', 'leave', 'on_duty'), false)))`;
 
+  const [school, date] = [asAverage(schoolId, 'uuid'), asAverage(day, 'date')];
   const everyone = db
     .selectFrom('students')
     .innerJoin('classes', 'classes.id', 'students.classId')
     .leftJoin('pickupSessions as sessions', join =>
       join
         .onRef('sessions.studentId', '=', 'students.id')
-        .on('sessions.schoolId', '=', schoolId)
-        .on('sessions.day', '=', day),
+        .on('sessions.schoolId', '=', school)
+        .on('sessions.day', '=', date),
     )
     .leftJoin('attendanceDays as attendance', join =>
       join
         .onRef('attendance.studentId', '=', 'students.id')
-        .on('attendance.schoolId', '=', schoolId)
-        .on('attendance.day', '=', day),
+        .on('attendance.schoolId', '=', school)
+        .on('attendance.day', '=', date),
     )
-    .where('students.schoolId', '=', schoolId);
+    .where('students.schoolId', '=', school);
 
   const withdrawnToo = everyone
     .select(['students.id as studentId', 'students.name', 'students.photoId', 'students.goesHome'])

@@ -16,6 +16,13 @@ export const idList = (ids: readonly string[]): RawBuilder<string[]> =>
 
 export const anyId = (ids: readonly string[]): RawBuilder<string> => sql`any(${idList(ids)})`;
 
+/**
+ * A value that the planner takes for an average one. Shown today or a new school, which its
+ * statistics have not met, it expects one row, and compares every student with every other.
+ */
+export const asAverage = (value: string, type: 'uuid' | 'date'): RawBuilder<string> =>
+  sql`(select ${value}::${sql.raw(type)})`;
+
 /** Splits rows so that one insert stays under PostgreSQL's limit on parameters. */
 export const chunksOf = <Row>(rows: readonly Row[], size = 1000): Row[][] =>
   Array.from({ length: Math.ceil(rows.length / size) }, (_, index) =>
