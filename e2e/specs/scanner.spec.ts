@@ -184,6 +184,21 @@ test('acceptance 11: three students taken offline sync with their original times
   }
 });
 
+test('a face that the camera sees beside the picture on the screen is not scanned', async ({
+  world,
+  openApp,
+}) => {
+  const { guard } = await setUp(world);
+  const { page, camera } = await openScanner(openApp, guard);
+  await camera.showFace(1, 3);
+  await expect(result(page)).toContainText('Bina Das');
+
+  await camera.showPasserBy(0, 3);
+  expect(await storedScans(world)).toMatchObject([{ name: 'Bina Das' }]);
+  await camera.showFace(0, 3);
+  await expect(result(page)).toContainText('Aarav Sharma');
+});
+
 test('a scan whose answer is too slow is picked by hand and logged once', async ({
   world,
   openApp,

@@ -46,6 +46,9 @@ function replaceWebcam() {
 
 /** Time for a new picture to pass through the video element. */
 const SETTLE_MS = 300;
+const EMPTY = 'data:image/svg+xml,<svg xmlns="http://www.w3.org/2000/svg" width="1" height="1"/>';
+
+const asPicture = (jpeg: Buffer) => `data:image/jpeg;base64,${jpeg.toString('base64')}`;
 
 /** Gives a page a camera that the test points at things. Call it before the camera opens. */
 export async function fakeCamera(page: Page) {
@@ -62,12 +65,16 @@ export async function fakeCamera(page: Page) {
     await page.evaluate(() => window.redrawFakeCamera?.());
     await hold(forMs);
   }
-  const showPhotos = (...jpegs: Buffer[]) =>
-    show(jpegs.map(jpeg => `data:image/jpeg;base64,${jpeg.toString('base64')}`));
+  const showPhotos = (...jpegs: Buffer[]) => show(jpegs.map(asPicture));
 
   return {
     showPhotos,
     showFace: async (person: number, variant = 0) => showPhotos(await testPhoto(person, variant)),
+    /** At the camera's left edge, for as long as several scans take. */
+    async showPasserBy(person: number, variant = 0) {
+      const face = asPicture(await testPhoto(person, variant));
+      await show([face, EMPTY, EMPTY], 5 * FACE_GONE_MS);
+    },
     showQr: async (text: string) => show([await toDataURL(text, { width: 400 })]),
     /** Lasts long enough for the scanner to see that the last person has left. */
     showNothing: () => show([], 2 * FACE_GONE_MS),

@@ -66,5 +66,6 @@ export function FaceFeed({ wantsPortrait, onReading, ...feed }: FaceFeedProps) {
     };
   }, [detector, model, receive, wantsPortrait]);
 
-  return <Viewfinder {...feed} output={useFrames(onFrame)} />;
+  // A passer-by whom the guard cannot see must not be scanned.
+  return <Viewfinder {...feed} uncropped output={useFrames(onFrame)} />;
 }

@@ -12,6 +12,7 @@ interface WebcamProps extends FeedProps {
   onStarted?: (grab: () => Picture) => void;
 }
 
+/** Grabs only the part that is on the screen: a passer-by beside it must not be scanned. */
 function frameGrabber(video: HTMLVideoElement): () => Picture {
   const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true });
   if (!context) {
@@ -19,10 +20,16 @@ function frameGrabber(video: HTMLVideoElement): () => Picture {
   }
   return () => {
     const scale = Math.min(1, PHOTO_MAX_SIDE / Math.max(video.videoWidth, video.videoHeight));
-    const width = Math.round(video.videoWidth * scale);
-    const height = Math.round(video.videoHeight * scale);
+    const [wholeWidth, wholeHeight] = [video.videoWidth * scale, video.videoHeight * scale];
+    // A video on a screen that is being left has no size.
+    const shape =
+      video.clientHeight && video.clientWidth ? video.clientWidth / video.clientHeight : 1;
+    const width = Math.ceil(Math.min(wholeWidth, wholeHeight * shape));
+    const height = Math.ceil(Math.min(wholeHeight, wholeWidth / shape));
+    const left = Math.round((width - wholeWidth) / 2);
+    const top = Math.round((height - wholeHeight) / 2);
     Object.assign(context.canvas, { width, height });
-    context.drawImage(video, 0, 0, width, height);
+    context.drawImage(video, left, top, wholeWidth, wholeHeight);
     return { data: context.getImageData(0, 0, width, height).data, width, height, format: 'RGBA' };
   };
 }
