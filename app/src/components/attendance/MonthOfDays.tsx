@@ -23,11 +23,16 @@ export function MonthOfDays({ days, timeZone }: MonthOfDaysProps) {
   const shown = days.filter(day => day.status !== 'off' || day.note || day.events.length > 0);
   return (
     <>
-      <Text muted centered>
-        {counted.length > 0
-          ? t('child.summary', { present, total: counted.length })
-          : t('child.noDays')}
-      </Text>
+      {counted.length > 0 && (
+        <Text muted centered>
+          {t('child.summary', { present, total: counted.length })}
+        </Text>
+      )}
+      {shown.length === 0 && (
+        <Text muted centered>
+          {t('child.noDays')}
+        </Text>
+      )}
       {shown.slice(0, whole ? undefined : FIRST_DAYS).map(day => (
         <DayCard
           key={day.day}
