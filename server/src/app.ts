@@ -37,6 +37,7 @@ export async function createApp(options: AppOptions): Promise<App> {
   const http = await createHttpServer(clock, options);
   const ctx: Context = {
     db: database.db,
+    pipelined: database.pipelined,
     bus: database.bus,
     clock,
     keys,

@@ -174,14 +174,22 @@ it('runs the same few statements for one scan and for a batch', async () => {
   const caller = await authenticate(world.app.ctx, guard.tokens.accessToken);
   async function statementsFor(events) {
     let count = 0;
-    const db = world.db.withPlugin({
+    const counting = {
       transformQuery: ({ node }) => node,
       async transformResult({ result }) {
         count++;
         return result;
       },
-    });
-    await transact({ ...world.app.ctx, db }, work => recordGateEvents(work, caller, events));
+    };
+    const { ctx } = world.app;
+    const pipelined = job =>
+      ctx.pipelined((db, send) =>
+        job(db.withPlugin(counting), statement => {
+          count++;
+          send(statement);
+        }),
+      );
+    await transact({ ...ctx, pipelined }, work => recordGateEvents(work, caller, events));
     return count;
   }
   expect(await statementsFor([scanAt('07:20')])).toBe(5);

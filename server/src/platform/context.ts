@@ -4,12 +4,15 @@ import type { Clock } from './clock';
 import type { Closing } from './closing';
 import type { Db } from './database';
 import type { Bus } from './database/bus';
+import type { Pipelined } from './database/transaction';
 import type { Keys } from './keys';
 import type { SmsSender } from './sms/sender';
 
 /** What a running server is made of. */
 export interface Context {
   db: Db;
+  /** For `transact`, which is how a service opens a transaction. */
+  pipelined: Pipelined;
   bus: Bus;
   clock: Clock;
   keys: Keys;

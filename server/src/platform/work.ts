@@ -1,6 +1,6 @@
 import type { Context, Reader } from './context';
 import { isDeadlock } from './database/errors';
-import { pipelined, type Send } from './database/transaction';
+import type { Send } from './database/transaction';
 import { InboxGateway } from './push/inbox-gateway';
 
 /** One transaction, with all that must happen if and only if it commits. */
@@ -21,7 +21,7 @@ export const transact = <Result>(ctx: Context, job: Job<Result>): Promise<Result
 
 async function attempt<Result>(ctx: Context, job: Job<Result>): Promise<Result> {
   const effects: ((ctx: Context) => void)[] = [];
-  const result = await pipelined(ctx.db, async (db, send) => {
+  const result = await ctx.pipelined(async (db, send) => {
     const base = {
       db,
       send,

@@ -6,6 +6,7 @@ import { camelCased } from './naming';
 import { statementPool, type Engine } from './pool';
 import { openPostgres } from './postgres';
 import type { Tables } from './tables';
+import { pipelinedOn, type Pipelined } from './transaction';
 
 export type { Bus } from './bus';
 export { isUnavailable } from './errors';
@@ -15,6 +16,7 @@ export type DatabaseTarget = { url: string } | EmbeddedTarget;
 
 export interface Database {
   db: Db;
+  pipelined: Pipelined;
   bus: Bus;
   close(): Promise<void>;
 }
@@ -42,7 +44,12 @@ export const openEngine = (target: DatabaseTarget): Promise<Engine> =>
 /** Opens the database as it is, for backing up and restoring. */
 export async function connectDatabase(target: DatabaseTarget): Promise<Database> {
   const engine = await openEngine(target);
-  const db = new Kysely<Tables>(camelCased(statementPool(engine.pool)));
+  const pool = statementPool(engine.pool);
   let closing: Promise<void> | undefined;
-  return { db, bus: engine.bus, close: () => (closing ??= engine.close()) };
+  return {
+    db: new Kysely<Tables>(camelCased(pool)),
+    pipelined: pipelinedOn(pool),
+    bus: engine.bus,
+    close: () => (closing ??= engine.close()),
+  };
 }

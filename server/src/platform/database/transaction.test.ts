@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { openTestDatabase } from '../../testing/database';
 import type { Database } from '.';
-import { pipelined } from './transaction';
 
 let database: Database;
 const insert = id => sql`insert into samples values (${id})`;
@@ -19,7 +18,7 @@ beforeEach(() => sql`delete from samples`.execute(database.db));
 afterAll(() => database.close());
 
 test('statements run in the order of their calls, however each was built', async () => {
-  const seen = await pipelined(database.db, (db, send) => {
+  const seen = await database.pipelined((db, send) => {
     const reads = [idsIn(db)];
     send(insert(1));
     reads.push(idsIn(db));
@@ -36,7 +35,7 @@ test.each([
   ['the commit', async () => undefined],
   ['a read', idsIn],
 ])('a sent statement that fails before %s undoes all, with its own error', async (_, next) => {
-  const failing = pipelined(database.db, (db, send) => {
+  const failing = database.pipelined((db, send) => {
     [1, 1, 2].map(insert).forEach(send);
     return next(db);
   });
@@ -45,7 +44,7 @@ test.each([
 });
 
 test('nothing is committed without a statement that could not be sent', async () => {
-  const failing = pipelined(database.db, async (db, send) => {
+  const failing = database.pipelined(async (db, send) => {
     await insert(1).execute(db);
     send(insert({ unwritable: 1n }));
   });
@@ -54,7 +53,7 @@ test('nothing is committed without a statement that could not be sent', async ()
 });
 
 test('a job that swallows a failure is not reported as committed', async () => {
-  const failing = pipelined(database.db, async (db, send) => {
+  const failing = database.pipelined(async (db, send) => {
     send(insert(1));
     await insert(1).execute(db).catch(String);
   });
@@ -63,7 +62,7 @@ test('a job that swallows a failure is not reported as committed', async () => {
 
 test('a branch that outlives its transaction runs nothing more', async () => {
   let leaked;
-  const failing = pipelined(database.db, async db => {
+  const failing = database.pipelined(async db => {
     leaked = db;
     throw new Error('refused');
   });

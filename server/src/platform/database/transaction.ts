@@ -1,12 +1,7 @@
-import {
-  CompiledQuery,
-  DummyDriver,
-  Transaction,
-  type ConnectionProvider,
-  type QueryExecutor,
-} from 'kysely';
+import { CompiledQuery, Kysely, type PostgresPool, type PostgresPoolClient } from 'kysely';
 import type { Db } from '.';
 import { camelCased } from './naming';
+import type { Tables } from './tables';
 
 /**
  * Sends a statement whose answer nobody needs, and does not wait. Later statements see its effect,
@@ -14,54 +9,57 @@ import { camelCased } from './naming';
  */
 export type Send = (statement: { compile(db: Db): CompiledQuery }) => void;
 
+export type Pipelined = <Result>(job: (db: Db, send: Send) => Promise<Result>) => Promise<Result>;
+
 const [BEGIN, COMMIT, ROLLBACK] = [
   CompiledQuery.raw('begin'),
   CompiledQuery.raw('commit'),
   CompiledQuery.raw('rollback'),
 ];
 
-// Kysely asks for these, but a transaction runs its statements through the executor alone.
-const config = camelCased({ connect: () => Promise.reject(), end: async () => undefined });
-const unused = { config, dialect: config.dialect, driver: new DummyDriver() };
-
-const through = (executor: QueryExecutor, provider: ConnectionProvider): Db =>
-  new Transaction({ ...unused, executor: executor.withConnectionProvider(provider) });
+/** A Kysely that runs every statement on one connection, until a statement ends the transaction. */
+async function borrow(connection: PostgresPoolClient): Promise<Db> {
+  let isOpen = true;
+  function query(text: string, values: unknown[]) {
+    // A job that failed may have a branch still running, and the connection is no longer its own.
+    if (!isOpen) return Promise.reject(new Error('The transaction has ended'));
+    isOpen = text !== COMMIT.sql && text !== ROLLBACK.sql;
+    return connection.query(text, values);
+  }
+  const lent = { query: query as PostgresPoolClient['query'], release: () => undefined };
+  const db = new Kysely<Tables>(camelCased({ connect: async () => lent, end: async () => {} }));
+  // Kysely starts at its first use, which would let a later statement overtake the first.
+  await db.connection().execute(async () => undefined);
+  return db;
+}
 
 /**
- * A transaction in which no statement waits for the answer to the one before, as in Kysely's own:
+ * Transactions in which no statement waits for the answer to the one before, as in Kysely's own:
  * on a busy process each wait is a turn of the event loop. They run in the order of their calls.
  */
-export function pipelined<Result>(
-  pool: Db,
-  job: (db: Db, send: Send) => Promise<Result>,
-): Promise<Result> {
-  const executor = pool.getExecutor();
-  return executor.provideConnection(async connection => {
-    let isOpen = true;
-    const db = through(executor, {
-      // A job that failed may have a branch still running, and the connection is no longer its own.
-      provideConnection: use =>
-        isOpen ? use(connection) : Promise.reject(new Error('The transaction has ended')),
-    });
+export const pipelinedOn =
+  (pool: PostgresPool): Pipelined =>
+  async job => {
+    const connection = await pool.connect();
+    const db = await borrow(connection);
     let failure: unknown;
     const note = (error: unknown) => void (failure ??= error);
 
-    connection.executeQuery(BEGIN).catch(note);
+    db.executeQuery(BEGIN).catch(note);
     try {
       const result = await job(db, statement => {
         db.executeQuery(statement.compile(db)).catch(note);
       });
-      isOpen = false;
-      const { rows } = await connection.executeQuery<{ command: string }>(COMMIT);
+      const { rows } = await db.executeQuery<{ command: string }>(COMMIT);
       if (rows[0]?.command !== 'COMMIT') {
         throw new Error('A statement failed, so the transaction was rolled back');
       }
       return result;
     } catch (error) {
-      isOpen = false;
-      // Only a lost connection refuses this, and the pool drops such a one.
-      await connection.executeQuery(ROLLBACK).catch(() => undefined);
+      // Refused only after a commit or on a lost connection, and either has ended the transaction.
+      await db.executeQuery(ROLLBACK).catch(() => undefined);
       throw failure ?? error;
+    } finally {
+      connection.release();
     }
-  });
-}
+  };
