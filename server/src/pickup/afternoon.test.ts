@@ -1,7 +1,6 @@
-import { calendarApi } from '@school-safety/core/attendance';
 import { randomUUID } from 'node:crypto';
 import { alertsApi } from '@school-safety/core/alerts';
-import { attendanceApi } from '@school-safety/core/attendance';
+import { attendanceApi, calendarApi } from '@school-safety/core/attendance';
 import { MINUTE } from '@school-safety/core/common';
 import { NO_BATCH, pickupApi } from '@school-safety/core/pickup';
 import { studentsApi } from '@school-safety/core/students';
@@ -63,23 +62,36 @@ describe('release', () => {
     expect(await day.onBoard()).toMatchObject({ status: 'waiting' });
   });
 
-  test('follows the end of a day whose hours were changed', async () => {
+  function endAtEleven({ admin }, classIds) {
+    const days = { fromDay: world.today, toDay: world.today };
+    const hours = { startTime: '08:00', endTime: '11:00' };
+    return admin.call(calendarApi.add, {
+      body: { kind: 'hours', name: 'Half day', classIds, ...days, ...hours },
+    });
+  }
+
+  test.each(['school', 'class'])('follows the changed hours of the %s', async whose => {
     const day = await openAfternoon(world);
     world.jumpTo('10:59');
-    const hours = {
-      startTime: '08:00',
-      endTime: '11:00',
-      fromDay: world.today,
-      toDay: world.today,
-    };
-    await day.school.admin.call(calendarApi.add, {
-      body: { kind: 'hours', name: 'Half day', classIds: [], ...hours },
-    });
+    await endAtEleven(day.school, whose === 'class' ? [day.school.classId] : []);
     await failsWith(day.release(), 'release_too_early');
     expect(await day.parent.call(pickupApi.mine)).toMatchObject([{ releaseTime: '11:00' }]);
     world.jumpTo('11:00');
     expect((await day.board()).batches).toMatchObject([{ releaseTime: '11:00', due: true }]);
     expect(await day.release()).toMatchObject({ released: 1 });
+  });
+
+  test('of a batch waits for its last class, but a child whose day has ended may go', async () => {
+    const day = await openAfternoon(world);
+    const { addClass, addStudent, batchId } = day.school;
+    await addStudent({ name: 'Om Das', classId: await addClass('9-A'), batchId });
+    world.jumpTo('11:00');
+    await endAtEleven(day.school, [day.school.classId]);
+    expect((await day.board()).batches).toMatchObject([{ releaseTime: '14:00', due: false }]);
+    await failsWith(day.release(), 'release_too_early');
+    const params = { studentId: day.studentId };
+    await day.guard.call(pickupApi.releaseChild, { params, body: { confirmHere: false } });
+    expect(await day.onBoard()).toMatchObject({ status: 'released' });
   });
 
   test("is not another school's to make", async () => {

@@ -58,10 +58,9 @@ async function batchesOf({ db, now }: Reader, today: SchoolDay, groups: Tally) {
   const hasUnbatched = groups.some(group => group.batchKey === NO_BATCH);
   const rest = hasUnbatched ? [{ id: NO_BATCH, name: null, releaseTime: null }] : [];
   return [...named, ...rest]
-    .map(batch => ({ ...batch, releaseTime: today.releaseTimeOf(batch.releaseTime) }))
-    .sort((one, other) => one.releaseTime.localeCompare(other.releaseTime))
     .map((batch): BoardBatch => {
       const own = groups.filter(group => group.batchKey === batch.id);
+      const releaseTime = today.releaseTimeOf(batch.releaseTime, own);
       const counts = Object.fromEntries(BOARD_STATUSES.map(status => [status, 0]));
       for (const group of own) {
         const status = boardStatusOf(group);
@@ -70,13 +69,15 @@ async function batchesOf({ db, now }: Reader, today: SchoolDay, groups: Tally) {
       const classes = new Map(own.map(group => [group.classId, group.className]));
       return {
         ...batch,
-        due: now >= instantOf(day, batch.releaseTime, timeZone),
+        releaseTime,
+        due: now >= instantOf(day, releaseTime, timeZone),
         releasedAt:
           releases.find(row => row.batchKey === batch.id)?.releasedAt.toISOString() ?? null,
         classes: [...classes].map(([id, name]) => ({ id, name })).sort(inClassOrder),
         counts: counts as BoardBatch['counts'],
       };
-    });
+    })
+    .sort((one, other) => one.releaseTime.localeCompare(other.releaseTime));
 }
 
 async function rowsOf(today: SchoolDay, now: Date, chosen: SchoolDay['children']) {

@@ -53,17 +53,24 @@ export async function schoolDay(db: Db, schoolId: string, day: string) {
     .select([STATE.as('state'), isAway.as('away'), IS_OUT.as('out'), hasSchool.as('hasSchool')])
     .select(['sessions.state as storedState', 'sessions.round', 'sessions.checkId'])
     .select(['sessions.releasedAt', 'sessions.rejectedAt', 'sessions.remindAt', 'sessions.chaseAt'])
-    .select(['sessions.handoverId', 'sessions.handedOverAt'])
+    .select(['sessions.handoverId', 'sessions.handedOverAt', 'students.classId'])
     .orderBy('students.name')
     .orderBy('students.id');
+
+  /** Classes that leave together wait for the last. With no batch, they go when their day ends. */
+  function releaseTimeOf(usual: string | null, members: { classId: string }[]): string {
+    const ends = [...new Set(members.map(member => member.classId))]
+      .map(classId => planOf(calendar, day, classId))
+      .flatMap(plan => (plan.open ? plan.endTime : []));
+    const end = ends.sort().at(-1) ?? endTime;
+    return usual === null ? end : movedReleaseTime(usual, calendar.endTime, end);
+  }
 
   return {
     schoolId,
     day,
     timeZone: calendar.timeZone,
-    /** Children in no batch have no usual time, and go when school ends. */
-    releaseTimeOf: (usual: string | null) =>
-      usual === null ? endTime : movedReleaseTime(usual, calendar.endTime, endTime),
+    releaseTimeOf,
     isAway,
     roll: everyone.where(onRoll(day)),
     children: withdrawnToo.where(onRoll(day)),

@@ -34,7 +34,7 @@ export async function readOwnPickups(reader: Reader, userId: string): Promise<Ow
       .where('status', '<>', 'cancelled')
       .orderBy('position', 'desc')
       .execute();
-    for (const { studentId, name, state, releaseTime } of children) {
+    for (const { studentId, name, state, releaseTime, classId } of children) {
       for (const { guardianshipId, kind, schoolName } of ties.filter(tie => tie.id === studentId)) {
         const code = codes.find(live => live.guardianshipId === guardianshipId);
         const isGuardian = kind === 'guardian';
@@ -45,7 +45,7 @@ export async function readOwnPickups(reader: Reader, userId: string): Promise<Ow
           schoolName,
           timeZone: today.timeZone,
           day,
-          releaseTime: today.releaseTimeOf(releaseTime),
+          releaseTime: today.releaseTimeOf(releaseTime, [{ classId }]),
           state,
           isGuardian,
           code: code ? reveal(keys, code, studentId) : null,

@@ -24,11 +24,14 @@ import {
   type Shift,
 } from './sessions';
 
+type Members = Pick<Child, 'classId'>[];
+
 /** A batch is open once its time has come, or once an admin has released it. */
-async function isOpen(shift: Shift, batchKey: string): Promise<boolean> {
+async function isOpen(shift: Shift, batchKey: string, members: Members): Promise<boolean> {
   const { db, now, schoolId, day, timeZone } = shift;
   const time = shift.releaseTimeOf(
     batchKey === NO_BATCH ? null : (await batchIn(db, schoolId, batchKey)).releaseTime,
+    members,
   );
   const released = await db
     .selectFrom('batchReleases')
@@ -40,8 +43,13 @@ async function isOpen(shift: Shift, batchKey: string): Promise<boolean> {
   return released !== undefined || now >= instantOf(day, time, timeZone);
 }
 
-async function releaseIsEarly(shift: Shift, caller: StaffCaller, batchKey: string) {
-  const early = !(await isOpen(shift, batchKey));
+async function releaseIsEarly(
+  shift: Shift,
+  caller: StaffCaller,
+  batchKey: string,
+  members: Members,
+) {
+  const early = !(await isOpen(shift, batchKey, members));
   if (early && caller.staff.role !== 'admin') {
     throw pickupProblems.release_too_early();
   }
@@ -113,11 +121,11 @@ async function release(shift: Shift, children: Child[], early: boolean): Promise
 export const releaseBatch = (ctx: Context, caller: StaffCaller, batchKey: string) =>
   onShift(ctx, caller, async shift => {
     const { db, now, schoolId, day, roll } = shift;
-    const early = await releaseIsEarly(shift, caller, batchKey);
     const members = await roll
-      .select('students.id as studentId')
+      .select(['students.id as studentId', 'students.classId'])
       .where(BATCH_KEY, '=', batchKey)
       .execute();
+    const early = await releaseIsEarly(shift, caller, batchKey, members);
     const locked = await lockChildren(shift, idsOf(members));
     const waiting = locked.filter(child => child.state === 'waiting' && !child.out);
     const here = waiting.filter(child => !child.away);
@@ -149,7 +157,7 @@ export const releaseChild = (
     if (child.state !== 'waiting') {
       throw notInQueue(child);
     }
-    const early = await releaseIsEarly(shift, caller, child.batchKey);
+    const early = await releaseIsEarly(shift, caller, child.batchKey, [child]);
     if (child.away) {
       if (!confirmHere) {
         throw pickupProblems.child_absent({ values: { name: child.name } });
