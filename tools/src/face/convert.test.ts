@@ -9,8 +9,10 @@ import { afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { buildFaceModel } from './build';
 import { convertModel } from './convert';
 import { startLiteRt } from './litert';
+import { addOnnxLayers } from './onnx-layers';
 import { matrixValues } from './projection';
 import { readWeights } from './sources';
+import { Graph } from './tflite-file';
 
 const PATTERN = Float32Array.from({ length: FACE_SIDE * FACE_SIDE * 3 }, (_, at) => {
   const [row, column] = [Math.floor(at / 3 / FACE_SIDE), Math.floor(at / 3) % FACE_SIDE];
@@ -41,6 +43,13 @@ test('the converted network computes what the original does', async () => {
   const features = await run(convertModel(await readWeights()));
   expect(features).toHaveLength(512);
   ORIGINAL.forEach((value, index) => expect(features[index * 16]).toBeCloseTo(value, 4));
+});
+
+test('no weight is a denormal number, which some processors are slow to multiply', async () => {
+  const graph = new Graph();
+  addOnnxLayers(graph, await readWeights(), graph.tensor([1, FACE_SIDE, FACE_SIDE, 3]));
+  const isDenormal = value => value !== 0 && Math.abs(value) < 2 ** -126;
+  expect(graph.tensors.filter(({ values }) => values?.some(isDenormal))).toHaveLength(0);
 });
 
 test('the projection in the graph is the arithmetic that it stands for', async () => {

@@ -3,6 +3,11 @@ import type { Graph, GraphTensor } from './tflite-file';
 
 const PADDING = { same: { byte: 0 }, valid: { byte: 1 } };
 const ONNX_FLOAT = 1;
+/**
+ * Training leaves unused weights ever closer to zero. They change no result, but as denormal
+ * numbers they make an Intel processor five times slower.
+ */
+const NEGLIGIBLE = 1e-7;
 
 interface Layer {
   graph: Graph;
@@ -97,11 +102,12 @@ function readWeights({ dims, dataType, rawData, floatData, name }: onnx.ITensorP
   if (dataType !== ONNX_FLOAT) {
     throw new Error(`The weights "${name}" are not 32-bit floats`);
   }
+  const values = rawData?.length
+    ? new Float32Array(Uint8Array.from(rawData).buffer)
+    : Float32Array.from(floatData ?? []);
   return {
     shape: (dims ?? []).map(Number),
-    values: rawData?.length
-      ? new Float32Array(Uint8Array.from(rawData).buffer)
-      : Float32Array.from(floatData ?? []),
+    values: values.map(value => (Math.abs(value) < NEGLIGIBLE ? 0 : value)),
   };
 }
 
