@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { showOnePerson } from './enrolment';
+import { Estimates } from './estimates';
 import { Gallery } from './gallery';
 import { decideMatch } from './match-rule';
 import { MAX_STRANGER_RATE, concludeSelfCheck, trialsOf } from './self-check';
 import { faceAlike, madeUpFace } from './testing';
-import { cosine, templateOf } from './vectors';
+import { cosine, templateOf, toUnit } from './vectors';
 
 const seed = fc.nat(100_000);
 const galleryOf = (faces: number[][]) =>
@@ -18,17 +19,52 @@ describe('a gallery', () => {
   it('ranks as sorting every cosine does, for any size and length of probe', () => {
     const scale = fc.double({ min: 0.01, max: 100, noNaN: true });
     fc.assert(
-      fc.property(fc.uniqueArray(seed, { maxLength: 23 }), seed, scale, (seeds, probe, length) => {
-        const faces = seeds.map(madeUpFace);
-        const face = madeUpFace(probe).map(value => value * length);
-        const expected = faces
-          .map((other, i) => ({ ownerId: `p${i}`, score: cosine(face, other) }))
-          .sort((a, b) => b.score - a.score)
-          .slice(0, 5)
-          .map(({ ownerId, score }) => ({ ownerId, score: expect.closeTo(score, 5) }));
-        expect(galleryOf(faces).nearest(face, 5)).toEqual(expected);
+      fc.property(
+        fc.uniqueArray(seed, { maxLength: 60, size: 'max' }),
+        seed,
+        scale,
+        (seeds, probe, length) => {
+          const faces = seeds.map(madeUpFace);
+          const face = madeUpFace(probe).map(value => value * length);
+          const expected = faces
+            .map((other, i) => ({ ownerId: `p${i}`, score: cosine(face, other) }))
+            .sort((a, b) => b.score - a.score)
+            .slice(0, 5)
+            .map(({ ownerId, score }) => ({ ownerId, score: expect.closeTo(score, 5) }));
+          expect(galleryOf(faces).nearest(face, 5)).toEqual(expected);
+        },
+      ),
+    );
+  });
+
+  it('never estimates a cosine too low, nor far too high', () => {
+    const axis = (at: number, sign: number) =>
+      Array.from({ length: 128 }, (_, i) => (i === at ? sign : 0));
+    const flat = (sign: number) => Array(128).fill(sign);
+    const sign = fc.constantFrom(1, -1);
+    const direction = fc
+      .oneof(
+        seed.map(madeUpFace),
+        fc.tuple(fc.nat(2), sign).map(([at, way]) => axis(at, way)),
+        sign.map(flat),
+      )
+      .map(toUnit);
+    fc.assert(
+      fc.property(fc.array(direction, { maxLength: 60, size: 'max' }), direction, (units, face) => {
+        const ceilings = new Estimates(units).ceilingsFor(face);
+        const excesses = units.map((unit, row) => ceilings[row] - cosine(unit, face));
+        expect(excesses.filter(excess => !(excess >= 0 && excess < 0.06))).toEqual([]);
       }),
     );
+  });
+
+  it('tells apart faces that are closer than its estimates can', () => {
+    const face = madeUpFace(1);
+    const faces = Array.from({ length: 50 }, (_, i) => faceAlike(face, 0.9 + i / 1e5, i + 2));
+    const owners = galleryOf(faces)
+      .nearest(face, 3)
+      .map(({ ownerId }) => ownerId);
+    expect(owners).toEqual(['p49', 'p48', 'p47']);
   });
 
   it('counts each photo of a template equally, whatever its length', () => {

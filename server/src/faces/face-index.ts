@@ -7,8 +7,8 @@ import type { Keys } from '../platform/keys';
 import { anyOf, chunksOf } from '../platform/sql';
 import { openTemplate } from './templates';
 
-/** Each takes about 650 bytes. Beyond this, the schools that scanned least recently make room. */
-const MOST_FACES_IN_MEMORY = 250_000;
+/** Each takes about a kilobyte. Beyond this, the schools that scanned least recently make room. */
+const MOST_FACES_IN_MEMORY = 150_000;
 const OPENED_AT_A_TIME = 100;
 
 export interface TemplateListing {
