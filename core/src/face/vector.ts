@@ -9,6 +9,10 @@ export const faceVector = z
   .refine(vector => Math.hypot(...vector) > 0.5, 'invalid');
 export type FaceVector = z.infer<typeof faceVector>;
 
+/** Six decimals move no score, and let a scan cross a poor network in under half the bytes. */
+export const forSending = (vector: FaceVector): FaceVector =>
+  vector.map(value => Math.round(value * 1e6) / 1e6);
+
 /** Vectors of different models cannot be compared, so each travels with its model's id. */
 export const faceModelId = z.string().regex(/^[\w.-]{1,64}$/, 'invalid');
 

@@ -2,12 +2,13 @@ import type { AbsenceWatch } from '@school-safety/core/attendance';
 import { SECOND, clockTimeOf, dayOf } from '@school-safety/core/common';
 import { sql } from 'kysely';
 import { audit } from '../audit/record';
+import { guardiansByStudent } from '../guardians/queries';
 import type { Context } from '../platform/context';
 import type { Sweep } from '../platform/feature';
 import type { StaffCaller } from '../platform/http/route';
 import { anyOf } from '../platform/sql';
 import { transactEach, transact, type Work } from '../platform/work';
-import { guardiansByStudent, subjectOf } from './announce';
+import { subjectOf } from './announce';
 import { lockStudents } from './ledger-queries';
 import { absent } from './notices';
 import { readWatch } from './watch';
@@ -48,7 +49,7 @@ async function sendAbsenceNotices(work: Work, schoolId: string, timeZone: string
     )
     .execute();
 
-  const guardians = await guardiansByStudent(work, [...dueToday.keys()], today);
+  const guardians = await guardiansByStudent(db, [...dueToday.keys()], today);
   for (const { id: studentId, name } of students) {
     const row = dueToday.get(studentId);
     if (row) {

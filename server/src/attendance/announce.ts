@@ -1,8 +1,8 @@
 import type { News } from '@school-safety/core/attendance';
 import { clockTimeOf } from '@school-safety/core/common';
-import { guardiansOf } from '../guardians/queries';
+import { isActiveOn } from '@school-safety/core/guardians';
 import type { Work } from '../platform/work';
-import type { Pupil } from './ledger-queries';
+import type { ListedAdult, Pupil } from './ledger-queries';
 import {
   absenceCorrected,
   enteredAfterAll,
@@ -29,22 +29,14 @@ export interface Setting {
   gateNames: Map<string, string>;
 }
 
-type Guardian = Awaited<ReturnType<typeof guardiansOf>>[number];
-
 export const subjectOf = (topic: 'entry' | 'exit' | 'absence', studentId: string, day: string) =>
   `${topic}:${studentId}:${day}`;
 
-export async function guardiansByStudent(work: Work, studentIds: string[], day: string) {
-  const byStudent = new Map<string, Guardian[]>(studentIds.map(id => [id, []]));
-  for (const guardian of await guardiansOf(work.db, studentIds, day)) {
-    byStudent.get(guardian.studentId)?.push(guardian);
-  }
-  return byStudent;
-}
-
-function tell(work: Work, change: Change, guardians: Guardian[]): void {
+/** Tells a child's guardians, and the collectors who are in date, what changed. */
+export function announce(work: Work, change: Change, listed: ListedAdult[]): void {
   const { schoolId, timeZone, today, gateNames } = change.setting;
   const { student, day } = change;
+  const guardians = listed.filter(person => isActiveOn(person, today));
   const about = { schoolId, studentId: student.id };
   const when = (at: Date) =>
     `${clockTimeOf(at, timeZone)}${day === today ? '' : ` (${shortDate(day)})`}`;
@@ -85,17 +77,5 @@ function tell(work: Work, change: Change, guardians: Guardian[]): void {
     } else if (day === today) {
       markedAway(work, readers, values, { ...about, corrects: entry });
     }
-  }
-}
-
-/** Tells each child's guardians what changed, with one query for all of them. */
-export async function announce(work: Work, changes: Change[]): Promise<void> {
-  const newsworthy = changes.filter(change => change.news.length > 0 || change.correctsAbsence);
-  // Schools in different time zones may be on different days.
-  for (const today of new Set(newsworthy.map(change => change.setting.today))) {
-    const ofDay = newsworthy.filter(change => change.setting.today === today);
-    const studentIds = ofDay.map(change => change.student.id);
-    const guardians = await guardiansByStudent(work, studentIds, today);
-    ofDay.forEach(change => tell(work, change, guardians.get(change.student.id) ?? []));
   }
 }

@@ -2,12 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { setsHours, type CalendarEntry, type calendarApi } from '@school-safety/core/attendance';
 import { DONE, dayOf, type BodyOf } from '@school-safety/core/common';
 import { audit } from '../audit/record';
+import { guardiansByStudent } from '../guardians/queries';
 import type { Context } from '../platform/context';
 import type { StaffCaller } from '../platform/http/route';
 import { takeTurns, anyOf, notFound } from '../platform/sql';
 import { transact, type Work } from '../platform/work';
 import { hasNotLeft } from '../students/queries';
-import { guardiansByStudent } from './announce';
 import { shortRange } from './notices';
 import { replanDays, settleDay } from './school-days';
 import { closureLifted, schoolClosed } from './school-notices';
@@ -32,7 +32,7 @@ async function announceClosure(
     .orderBy('name')
     .execute();
   const guardians = await guardiansByStudent(
-    work,
+    work.db,
     students.map(student => student.id),
     today,
   );

@@ -192,9 +192,9 @@ it('runs the same few statements for one scan and for a batch', async () => {
     await transact({ ...ctx, pipelined }, work => recordGateEvents(work, caller, events));
     return count;
   }
-  expect(await statementsFor([scanAt('07:20')])).toBe(5);
+  expect(await statementsFor([scanAt('07:20')])).toBe(4);
   expect(await statementsFor(families.map(({ studentId }) => scanAt('07:20', { studentId })))).toBe(
-    5,
+    4,
   );
 });
 

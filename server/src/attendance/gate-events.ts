@@ -10,7 +10,7 @@ import {
   type Rejection,
   type StudentDay,
 } from '@school-safety/core/attendance';
-import { dayOf } from '@school-safety/core/common';
+import { dayOf, groupedBy } from '@school-safety/core/common';
 import { isOnRoll } from '@school-safety/core/students';
 import { audit } from '../audit/record';
 import { reviewExits, reviewUndoneExits } from '../pickup/exits';
@@ -105,10 +105,8 @@ function resultOn(page: Page, clientId: string): EventResult {
 const isExit = (result: EventResult): result is Extract<EventResult, { outcome: 'logged' }> =>
   result.outcome === 'logged' && result.direction === 'exit';
 
-function bySchool<Item extends { schoolId: string }>(items: Item[]): [string, Item[]][] {
-  const schoolIds = [...new Set(items.map(item => item.schoolId))];
-  return schoolIds.map(id => [id, items.filter(item => item.schoolId === id)]);
-}
+const bySchool = <Item extends { schoolId: string }>(items: Item[]) =>
+  groupedBy(items, item => item.schoolId);
 
 async function followUndos(work: Work, pages: Page[]) {
   const isUndo = (event: StoredEvent) => event.type === 'undo';
@@ -147,7 +145,7 @@ export async function recordSightings(work: Work, sightings: Sighting[]): Promis
   const ledger = await openSharedLedger(work, timely);
   const entered = batch.map(timed => ({ timed, to: enter(ledger, timed, work.now) }));
   const fromGates = timely.filter(({ schoolId, gateId }) => ledger.hasGate(schoolId, gateId));
-  await ledger.save([...new Set(fromGates.map(timed => timed.gateId))]);
+  ledger.save([...new Set(fromGates.map(timed => timed.gateId))]);
 
   await followUndos(work, ledger.pages);
 

@@ -27,7 +27,7 @@ export async function logHandoverExits(work: Work, caller: StaffCaller, exits: H
       recordedBy: caller.userId,
     });
   }
-  await ledger.save();
+  ledger.save();
 }
 
 export async function undoHandoverExit(
@@ -44,7 +44,7 @@ export async function undoHandoverExit(
     at: work.now,
     recordedBy: caller.userId,
   });
-  await ledger.save();
+  ledger.save();
 }
 
 /** Records that staff have seen these children at school today, correcting any absence. */
@@ -65,5 +65,5 @@ export async function confirmPresent(work: Work, caller: StaffCaller, studentIds
       recordedBy: caller.userId,
     });
   }
-  await ledger.save();
+  ledger.save();
 }

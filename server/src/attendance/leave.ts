@@ -45,7 +45,7 @@ async function addToEachDay(work: Work, student: AccessedStudent, range: Range, 
   const keys = daysBetween(range.fromDay, range.toDay).map(day => ({ studentId: student.id, day }));
   const ledger = await openLedger(work, student.schoolId, keys);
   ledger.pages.forEach(page => page.add(event));
-  await ledger.save();
+  ledger.save();
 }
 
 export const sendLeaveNote = (

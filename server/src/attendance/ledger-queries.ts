@@ -1,7 +1,9 @@
 import { SECOND, after } from '@school-safety/core/common';
+import type { Standing } from '@school-safety/core/guardians';
 import { sql } from 'kysely';
 import type { Db } from '../platform/database';
 import { compiledOnce } from '../platform/database/compiled-once';
+import type { Recipient } from '../platform/push/define-notice';
 import { anyId } from '../platform/sql';
 import type { Work } from '../platform/work';
 import { calendarColumn, type Calendar } from './calendar-queries';
@@ -31,9 +33,12 @@ export type Pupil = Awaited<ReturnType<typeof lockStudents>>[number];
 
 export type KnownRow = Pick<DayRow, 'studentId' | 'day' | 'classId' | 'absenceTold'>;
 
+export type ListedAdult = Recipient & Standing & { studentId: string; isPrimary: boolean };
+
 interface Records {
   schools: { id: string; calendar: Calendar; gates: [id: string, name: string][] }[];
   rows: KnownRow[];
+  adults: ListedAdult[];
   events: (Omit<StoredEvent, 'at'> & { at: string })[];
 }
 
@@ -58,6 +63,12 @@ export async function readRecords(
           select json_build_object(
             'studentId', student_id, 'day', day, 'classId', class_id, 'absenceTold', absence_told)
           from attendance_days where ${wanted}),
+        'adults', array(
+          select json_build_object(
+            'studentId', student_id, 'userId', user_id, 'phone', phone, 'language', language,
+            'isPrimary', is_primary, 'status', status, 'validFrom', valid_from, 'validUntil', valid_until)
+          from guardianships join users on users.id = user_id
+          where student_id = ${anyId(studentIds)} and status = 'active'),
         'events', array(
           select json_build_object(
             'schoolId', school_id, 'studentId', student_id, 'day', day, 'clientId', client_id,

@@ -9,7 +9,7 @@ import {
   type DayTerms,
   type StudentDay,
 } from '@school-safety/core/attendance';
-import { dayOf } from '@school-safety/core/common';
+import { dayOf, groupedBy } from '@school-safety/core/common';
 import type { Work } from '../platform/work';
 import { announce, type Change, type Setting } from './announce';
 import {
@@ -109,7 +109,7 @@ export interface Ledger {
   /** Whether the gate belongs to the school. */
   hasGate(schoolId: string, gateId: string): boolean;
   /** Stores the new events and the days derived from them, and tells the guardians. */
-  save(gatesHeardFrom?: string[]): Promise<void>;
+  save(gatesHeardFrom?: string[]): void;
 }
 
 const distinct = (values: string[]) => [...new Set(values)];
@@ -123,7 +123,7 @@ export async function openSharedLedger(
   const pages = new Map<string, Page>();
   const page = (key: PageKey) => pages.get(dayKeyOf(key));
   if (keys.length === 0) {
-    return { page, pages: [], hasGate: () => false, save: async () => undefined };
+    return { page, pages: [], hasGate: () => false, save: () => undefined };
   }
 
   const schoolIds = distinct(keys.map(key => key.schoolId));
@@ -154,12 +154,13 @@ export async function openSharedLedger(
   }
   known.events.forEach(event => page(event)?.stored.push(event));
 
+  const adults = groupedBy(known.adults, adult => adult.studentId);
   const opened = [...pages.values()];
   return {
     page,
     pages: opened,
     hasGate: (schoolId, gateId) => schools.get(schoolId)?.gateNames.has(gateId) ?? false,
-    async save(gatesHeardFrom = []) {
+    save(gatesHeardFrom = []) {
       const changes = opened.flatMap(open => open.close() ?? []);
       const events = opened.flatMap(open => open.added);
       writeRecords(
@@ -168,7 +169,7 @@ export async function openSharedLedger(
         changes.map(change => change.row),
         gatesHeardFrom,
       );
-      await announce(work, changes);
+      changes.forEach(change => announce(work, change, adults.get(change.student.id) ?? []));
     },
   };
 }
@@ -182,5 +183,5 @@ export const openLedger = (work: Work, schoolId: string, keys: PageKey[]): Promi
 
 /** Derives days again, after the cut-off has passed or their terms have changed. */
 export async function rederive(work: Work, schoolId: string, keys: PageKey[]): Promise<void> {
-  await (await openLedger(work, schoolId, keys)).save();
+  (await openLedger(work, schoolId, keys)).save();
 }

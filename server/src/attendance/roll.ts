@@ -110,7 +110,7 @@ export const takeRoll = (
         });
       }
     }
-    await ledger.save();
+    ledger.save();
     const details = { classId, day, marked: marks.length };
     await audit(work, {
       schoolId,
@@ -144,7 +144,7 @@ export const markException = (
     const recordedBy = caller.userId;
     const clientId = `exception/${randomUUID()}`;
     page.add({ clientId, type: mark, source: 'exception', at: work.now, recordedBy, reason });
-    await ledger.save();
+    ledger.save();
     const action = 'attendance.exception';
     await audit(work, { schoolId, actorId: recordedBy, action, studentId, details: { day, mark } });
     return DONE;

@@ -1,3 +1,4 @@
+import { groupedBy } from '@school-safety/core/common';
 import { choosePrimary } from '@school-safety/core/guardians';
 import type { Db } from '../platform/database';
 import { anyOf } from '../platform/sql';
@@ -10,8 +11,7 @@ export async function settlePrimary(db: Db, studentIds: string[]): Promise<void>
     .where('studentId', '=', anyOf(studentIds))
     .orderBy('position')
     .execute();
-  const lists = new Map(studentIds.map(studentId => [studentId, [] as typeof rows]));
-  rows.forEach(row => lists.get(row.studentId)?.push(row));
+  const lists = groupedBy(rows, row => row.studentId);
   const successors = [...lists.values()].flatMap(list => choosePrimary(list) ?? []);
   await makePrimary(
     db,

@@ -1,4 +1,4 @@
-import { dayOf } from '@school-safety/core/common';
+import { dayOf, groupedBy } from '@school-safety/core/common';
 import { LISTED_STATUSES, isActiveOn } from '@school-safety/core/guardians';
 import { hasLeft } from '@school-safety/core/students';
 import { sql, type RawBuilder } from 'kysely';
@@ -24,6 +24,11 @@ export const guardiansOf = compiledOnce((db, studentIds: string[], day: string) 
     .where('studentId', '=', anyId(studentIds))
     .where(activeOn(day)),
 );
+
+export async function guardiansByStudent(db: Db, studentIds: string[], day: string) {
+  const guardians = await guardiansOf(db, studentIds, day);
+  return groupedBy(guardians, guardian => guardian.studentId);
+}
 
 /** The children, in any school, whom this person may collect today. */
 export async function childrenOf({ db, now }: Reader, userId: string) {

@@ -3,9 +3,9 @@ import type { Context } from './context';
 import { isUnavailable } from './database';
 
 /** Enough to be worth their statements. */
-const FULL_BATCH = 12;
+const FULL_BATCH = 8;
 /** Full batches overlap, so that this process works on one while the database works on another. */
-const OVERLAPPING = 3;
+const OVERLAPPING = 4;
 /** Beyond that the database is behind, and larger batches help it most. */
 const LARGEST_BATCH = 100;
 /**

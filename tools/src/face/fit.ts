@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { groupedBy } from '@school-safety/core/common';
 import { EigenvalueDecomposition, Matrix } from 'ml-matrix';
 import { convertModel } from './convert';
 import { processPhotos, type PhotoFolder } from './photo-pool';
@@ -55,11 +56,7 @@ export function fitProjection(features: number[][]): Omit<Projection, 'weightsSh
 
 /** People with under four photos whose name hashes odd: those whom the evaluation leaves out. */
 export function unscoredPhotos(files: string[]): string[] {
-  const people = new Map<string, string[]>();
-  for (const file of files) {
-    const name = file.slice(0, file.indexOf('/'));
-    people.set(name, [...(people.get(name) ?? []), file]);
-  }
+  const people = groupedBy(files, file => file.slice(0, file.indexOf('/')));
   const hashesOdd = (name: string) => parseInt(sha256(name).slice(0, 8), 16) % 2 === 1;
   return [...people].flatMap(([name, own]) => (own.length < 4 && hashesOdd(name) ? own : []));
 }

@@ -1,4 +1,4 @@
-import { followFace, NO_TRACK, type FaceSample } from '@school-safety/core/face';
+import { followFace, forSending, NO_TRACK, type FaceSample } from '@school-safety/core/face';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FrameReading } from '../../services/camera/camera-types';
@@ -27,7 +27,7 @@ export function FaceScanCamera({ onScan, ...camera }: FaceScanCameraProps) {
     advise(sighting.advice);
     setIsScanned(track.scanned !== null && track.frames.length === 0);
     if (scan) {
-      onScan({ vector: scan, modelId: FACE_MODEL_ID });
+      onScan({ vector: forSending(scan), modelId: FACE_MODEL_ID });
     }
   }
 
