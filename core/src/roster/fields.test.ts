@@ -40,6 +40,8 @@ describe('a class', () => {
     Nursery: 'NUR | Nursery/KG/PP3 | नर्सरी',
     'PP1-Rose': 'PP-1 ROSE | PP I Rose',
     '11-Science-A': 'XI Science A | 11-A (Sci)',
+    'Balvatika-2-A': 'Balvatika 2 A | BAL VATIKA-II A | बाल वाटिका २ A',
+    'Pre-Primary-A': 'Pre Primary A | PRE-PRIMARY-A',
     'Montessori 1': 'Montessori 1',
     nothing: '13 | 2026 | 06-Jan | 6:00 AM | 2027-01-06 | 6 A B',
   })('%s is %s', (text, name) => {

@@ -7,7 +7,9 @@ export type Report = (column: Column | undefined, code: RosterFault, value?: str
 
 const MAX_NAME_LENGTH = 100;
 const MAX_RELATION_LENGTH = 40;
-const DECEASED = /^\(?(?:late|lt\.|स्व[.०]|स्वर्गीय|মৃত)|\((?:late|expired)\)$|^(?:expired|deceased)$/i;
+// "Lt." means "late", except before an officer's rank.
+const DECEASED =
+  /^\(?(?:late|lt\.(?! ?(?:col|cdr|gen)\b)|स्व[.०]|स्वर्गीय|মৃত)|\((?:late|expired)\)$|^(?:expired|deceased)$/i;
 const RELATIONS: [relation: string, spelling: RegExp][] = [
   ['father', /^(?:f|father|dad|papa|पिता|পিতা|বাবা)$/i],
   ['mother', /^(?:m|mother|mom|mummy|माता|माँ|মাতা|মা)$/i],

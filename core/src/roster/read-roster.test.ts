@@ -72,6 +72,7 @@ it.each([
     ['parent Ravi / Uma 1', 'father Ravi none', 'mother Uma none'],
   ],
   ['Father,Mother,Mobile\nLate Ravi,Uma,9811100001', ['mother Uma 1']],
+  ['Father,Mobile\nLt. Col. Ravi,9811100001', ['father Lt. Col. Ravi 1']],
   ['Mobile,Mother,Mother Mobile\n9811100001,Uma,9811100001', ['mother Uma 1']],
   ['Guardian,Relation,Mobile\nAjay,Uncle,9811100001', ['uncle Ajay 1']],
   ['Mobile\n9811100001', ['guardian null 1']],
