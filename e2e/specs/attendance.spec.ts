@@ -207,6 +207,7 @@ test('the admin is warned, holds the notices, and closes the school for the day'
   await field(page, 'Last day').fill('2027-01-30');
   await field(page, 'Starts').fill('09:00');
   await page.getByRole('checkbox', { name: '6-B' }).click();
+  await expect(shown(page, '11 Jan 2027')).toBeVisible();
   await screenshot(page, 'calendar-entry');
   await button(page, 'Save').click();
   await expect(shown(page, /9:00 am – 2:00 pm · 6-B/)).toBeVisible();

@@ -1,6 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { clockTimeOf } from '@school-safety/core/common';
-import { CalendarDays, Clock } from 'lucide-react-native';
 import moment from 'moment-timezone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Button } from '../buttons/Button';
 import { Sheet } from '../sheets/Sheet';
 import type { MomentFieldProps } from './moment-field-props';
 import { PickerField } from './PickerField';
+import { useMomentLook } from './useMomentLook';
 
 const PATTERNS = { time: 'HH:mm', date: 'YYYY-MM-DD' };
 
@@ -19,6 +19,7 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
   const { t, i18n } = useTranslation();
   const theme = useTheme();
   const format = useTimeFormat();
+  const look = useMomentLook(mode, value);
   const [draft, setDraft] = useState<Date>();
 
   // The pickers work on the phone's own clock, so the text goes in and comes out through it.
@@ -45,15 +46,9 @@ export function MomentField({ mode, value, onChange, min, max, ...field }: Momen
     }
   }
 
-  const describe = mode === 'time' ? format.clockTime : format.date;
   return (
     <>
-      <PickerField
-        {...field}
-        icon={mode === 'time' ? Clock : CalendarDays}
-        shown={value ? describe(value) : undefined}
-        onPress={open}
-      />
+      <PickerField {...field} {...look} onPress={open} />
       {draft && (
         <Sheet title={field.label} onClose={() => setDraft(undefined)}>
           <DateTimePicker
