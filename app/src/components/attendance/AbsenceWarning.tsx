@@ -1,7 +1,7 @@
 import { SECOND } from '@school-safety/core/common';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '..';
-import { usePolling, useTimeFormat } from '../../hooks';
+import { useNow, usePolling, useTimeFormat } from '../../hooks';
 import {
   useAbsenceWatchQuery,
   useHoldAbsenceNoticesMutation,
@@ -9,20 +9,25 @@ import {
 import { attempt } from '../../services/feedback/toasts';
 
 interface AbsenceWarningProps {
-  /** Offers the hold on any school day, and not only when something looks wrong. */
+  /** Offers the hold until the notices have gone, and not only when something looks wrong. */
   always?: boolean;
 }
 
 export function AbsenceWarning({ always }: AbsenceWarningProps) {
   const { t } = useTranslation('attendance');
   const format = useTimeFormat();
+  const now = useNow();
   const { data: watch } = useAbsenceWatchQuery(undefined, usePolling(30 * SECOND));
   const [hold, { isLoading }] = useHoldAbsenceNoticesMutation();
-  if (!watch?.cutOffAt || !(always || watch.warning || watch.held)) {
+  if (!watch?.cutOffAt) {
+    return null;
+  }
+  const { held, warning, arrived, awaited, waiting, silentGates } = watch;
+  const canHold = waiting > 0 || now < new Date(watch.cutOffAt);
+  if (!(held || warning || (always && canHold))) {
     return null;
   }
 
-  const { held, warning, arrived, awaited, waiting, silentGates } = watch;
   const tone = held || warning ? 'warning' : undefined;
   const toggle = () =>
     attempt(hold({ body: { held: !held } }).unwrap(), held ? t('watch.released') : undefined);
