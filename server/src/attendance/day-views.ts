@@ -5,6 +5,7 @@ import {
   type DayPlan,
   type TimelineEvent,
 } from '@school-safety/core/attendance';
+import { groupedBy } from '@school-safety/core/common';
 import { sql } from 'kysely';
 import { photoUrlOf } from '../photos/service';
 import type { Db } from '../platform/database';
@@ -51,8 +52,7 @@ export async function dayViewer(db: Db, keys: PageKey[]) {
     )
     .orderBy('position')
     .execute();
-  const eventsOn = new Map(keys.map(key => [dayKeyOf(key), [] as NamedEvent[]]));
-  events.forEach(event => eventsOn.get(dayKeyOf(event))?.push(event));
+  const eventsOn = groupedBy(events, dayKeyOf);
 
   return (key: PageKey, state: DayState | undefined, plan?: DayPlan): AttendanceDay => ({
     day: key.day,

@@ -1,4 +1,4 @@
-import { dayOf } from '@school-safety/core/common';
+import { dayOf, groupedBy } from '@school-safety/core/common';
 import {
   altersRecords,
   inClassOrder,
@@ -7,7 +7,6 @@ import {
   planStudent,
   readClassName,
   type IsBarred,
-  type KnownGuardian,
   type KnownStudent,
   type RosterOutcome,
   type RosterProblem,
@@ -49,8 +48,7 @@ async function knownStudents(
     .where('schoolId', '=', schoolId)
     .orderBy('position')
     .execute();
-  const lists = new Map(students.map(({ id }) => [id, [] as KnownGuardian[]]));
-  guardians.forEach(guardian => lists.get(guardian.studentId)?.push(guardian));
+  const lists = groupedBy(guardians, guardian => guardian.studentId);
   const today = dayOf(now, timeZone);
   return students.map(student => ({
     ...student,

@@ -1,4 +1,4 @@
-import { DEFAULT_TIME_ZONE, MINUTE, instantOf } from '@school-safety/core/common';
+import { DEFAULT_TIME_ZONE, MINUTE, groupedBy, instantOf } from '@school-safety/core/common';
 
 export const SCHOOL_DAY = '2027-01-07';
 
@@ -39,10 +39,8 @@ export class Agenda {
     while (this.pending.length > 0) {
       this.pending.sort((one, other) => one.at - other.at);
       const minute = Math.ceil((this.pending[0]?.at ?? 0) / MINUTE) * MINUTE;
-      const byActor = new Map<unknown, Action[]>();
-      for (const action of this.pending.filter(({ at }) => at <= minute)) {
-        byActor.set(action.actor, [...(byActor.get(action.actor) ?? []), action]);
-      }
+      const due = this.pending.filter(({ at }) => at <= minute);
+      const byActor = groupedBy(due, action => action.actor);
       this.pending = this.pending.filter(({ at }) => at > minute);
       await advance(minute);
       await inParallel([...byActor.values()], async actions => {
