@@ -26,18 +26,24 @@ const isUrgent = sql<boolean>`(${STATE} in ('rejected', 'incident')
   or (${IS_OUT} and ${NEEDS_GUARDIAN} and ${STATE} <> 'handed_over'))`;
 
 /** The children counted by everything that the board tells apart, in one pass over today's rows. */
-const tally = (today: SchoolDay, now: Date) =>
-  today.roll
-    .select([BATCH_KEY.as('batchKey'), 'classes.id as classId', 'classes.name as className'])
+function tally({ db, now }: Reader, today: SchoolDay) {
+  const groups = today.classlessRoll
+    .select(['students.classId', 'students.batchId'])
     .select([STATE.as('state'), NEEDS_GUARDIAN.as('needsGuardian')])
     .select([today.isAway.as('away'), IS_OUT.as('out')])
     .select(sql<boolean>`(${isUrgent} or ${isUncollected(today, now)})`.as('needsAttention'))
     .select(sql<number>`count(*)`.as('count'))
-    // By the stored columns, so that the expressions above run for each group and not each child.
-    .groupBy(['classes.id', 'students.classId', 'students.batchId', 'students.goesHome'])
+    // By the stored columns, so that all else is worked out for each group and not each child.
+    .groupBy(['students.classId', 'students.batchId', 'students.goesHome'])
     .groupBy(['sessions.state', 'sessions.remindAt'])
-    .groupBy(['attendance.status', 'attendance.whereabouts', 'attendance.handedOver'])
+    .groupBy(['attendance.status', 'attendance.whereabouts', 'attendance.handedOver']);
+  return db
+    .selectFrom(groups.as('students'))
+    .innerJoin('classes', 'classes.id', 'students.classId')
+    .selectAll('students')
+    .select([BATCH_KEY.as('batchKey'), 'classes.name as className'])
     .execute();
+}
 
 type Tally = Awaited<ReturnType<typeof tally>>;
 
@@ -111,7 +117,7 @@ export async function readBoard(
 ): Promise<Board> {
   const { db, now } = reader;
   const today = await schoolDay(db, staff.schoolId, dayOf(now, staff.timeZone));
-  const groups = await tally(today, now);
+  const groups = await tally(reader, today);
   const needing = groups.reduce((sum, group) => sum + (group.needsAttention ? group.count : 0), 0);
   const mostUrgent = today.children
     .where(sql<boolean>`(${isUrgent} or ${isUncollected(today, now)})`)

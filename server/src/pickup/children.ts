@@ -30,9 +30,8 @@ export async function schoolDay(db: Db, schoolId: string, day: string) {
     and (not ${hasSchool} or coalesce(attendance.status in ('absent', 'leave', 'on_duty'), false)))`;
 
   const [school, date] = [asAverage(schoolId, 'uuid'), asAverage(day, 'date')];
-  const everyone = db
+  const pupils = db
     .selectFrom('students')
-    .innerJoin('classes', 'classes.id', 'students.classId')
     .leftJoin('pickupSessions as sessions', join =>
       join
         .onRef('sessions.studentId', '=', 'students.id')
@@ -47,6 +46,7 @@ export async function schoolDay(db: Db, schoolId: string, day: string) {
     )
     .where('students.schoolId', '=', school);
 
+  const everyone = pupils.innerJoin('classes', 'classes.id', 'students.classId');
   const withdrawnToo = everyone
     .select(['students.id as studentId', 'students.name', 'students.photoId', 'students.goesHome'])
     .select(['classes.name as className', BATCH_KEY.as('batchKey'), onRoll(day).as('isOnRoll')])
@@ -72,6 +72,7 @@ export async function schoolDay(db: Db, schoolId: string, day: string) {
     timeZone: calendar.timeZone,
     releaseTimeOf,
     isAway,
+    classlessRoll: pupils.where(onRoll(day)),
     roll: everyone.where(onRoll(day)),
     children: withdrawnToo.where(onRoll(day)),
     withdrawnToo,
