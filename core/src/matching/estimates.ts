@@ -9,6 +9,8 @@ const DIGITS = 3;
 /** Doubles that are summed side by side, since those sums need not wait on one another. */
 const LANES = 8;
 const BLOCK = DIGITS * LANES;
+/** More than the arithmetic of an exact score can itself be out by. */
+const FLOAT_ERROR = 1e-6;
 
 /** A vector in whole numbers, and how far the rounding moved it. */
 function round(unit: Vector): { whole: Float64Array; error: number } {
@@ -51,7 +53,7 @@ export class Estimates {
   ceilingsFor(unit: Vector): Float64Array {
     const { sums, ceilings, worstError } = this;
     const { whole, error } = round(unit);
-    const margin = error + worstError + error * worstError;
+    const margin = error + worstError + error * worstError + FLOAT_ERROR;
     multiply(this.packed, whole, sums);
     for (let lane = 0, row = 0; lane < sums.length; lane++) {
       let rest = sums[lane] as number;

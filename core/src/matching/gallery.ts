@@ -13,6 +13,24 @@ export interface Candidate {
   score: number;
 }
 
+function highestRows(values: Float64Array, count: number): number[] {
+  const rows: number[] = [];
+  const valueAt = (row?: number) => (row === undefined ? -Infinity : (values[row] as number));
+  let floor = -Infinity;
+  for (let row = 0; row < values.length; row++) {
+    const value = values[row] as number;
+    if (value > floor) {
+      let place = Math.min(rows.length, count - 1);
+      for (; place > 0 && valueAt(rows[place - 1]) < value; place--) {
+        rows[place] = rows[place - 1] as number;
+      }
+      rows[place] = row;
+      floor = valueAt(rows[count - 1]);
+    }
+  }
+  return rows;
+}
+
 /** The templates that a face is tried against. */
 export class Gallery {
   readonly ownerIds: readonly string[];
@@ -41,20 +59,18 @@ export class Gallery {
   nearest(face: Vector, count: number, exceptOwnerId?: string): Candidate[] {
     const { ownerIds } = this;
     const probe = toUnit(face);
-    const ceilings = this.estimates.ceilingsFor(probe);
-    const best: Candidate[] = [];
-    let floor = -Infinity;
-    for (let row = 0; row < ownerIds.length; row++) {
-      const score = (ceilings[row] as number) > floor ? this.scoreAt(row, probe) : floor;
-      if (score > floor && ownerIds[row] !== exceptOwnerId) {
-        let place = best.length;
-        while (place > 0 && (best[place - 1] as Candidate).score < score) place--;
-        best.splice(place, 0, { ownerId: ownerIds[row] as string, score });
-        if (best.length > count) best.pop();
-        floor = best[count - 1]?.score ?? -Infinity;
+    const ceilings = this.estimates.ceilingsFor(probe).subarray(0, this.size);
+    const exceptRow = exceptOwnerId === undefined ? -1 : ownerIds.indexOf(exceptOwnerId);
+    if (exceptRow >= 0) ceilings[exceptRow] = -Infinity;
+
+    const floor = Math.min(...highestRows(ceilings, count).map(row => this.scoreAt(row, probe)));
+    const contenders: Candidate[] = [];
+    for (let row = 0; row < ceilings.length; row++) {
+      if ((ceilings[row] as number) >= floor) {
+        contenders.push({ ownerId: ownerIds[row] as string, score: this.scoreAt(row, probe) });
       }
     }
-    return best;
+    return contenders.sort((one, other) => other.score - one.score).slice(0, count);
   }
 
   // Not `dot`, which meets several kinds of array and is slower for it.
