@@ -231,6 +231,7 @@ test('a wrong match is undone with a correction, and the right child picked', as
   await screenshot(page, 'undo');
   await button(page, 'Yes, undo').click();
   await expect(sheet(page)).toContainText('Undone. Who was it?');
+  await expect(tile(page, 'Bina Das')).toContainText('% match');
   await tile(page, 'Bina Das').click();
   await button(page, 'Log entry').click();
   await expect(result(page)).toHaveText(/Entered.*Bina Das/);

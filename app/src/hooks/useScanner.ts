@@ -19,7 +19,7 @@ import { useTimeFormat } from './useTimeFormat';
 const RESULT_SHOWN_FOR = 8 * SECOND;
 const BY_HAND: PickRequest = { reason: 'by_hand', shortlist: [] };
 
-export function useScanner(post: Post) {
+export function useScanner(post: Post, roster: GateStudent[]) {
   const dispatch = useAppDispatch();
   const today = useToday();
   const { dayOf } = useTimeFormat();
@@ -57,7 +57,10 @@ export function useScanner(post: Post) {
   function undo(passing: Passing) {
     dispatch(undoPassing(passing));
     if (passing.others) {
-      setPick({ reason: 'wrong_match', shortlist: passing.others });
+      const shortlist = passing.others.flatMap(({ studentId, confidence }) =>
+        roster.filter(({ id }) => id === studentId).map(student => ({ student, confidence })),
+      );
+      setPick({ reason: 'wrong_match', shortlist });
     }
   }
 

@@ -29,12 +29,15 @@ export type GateRoster = z.infer<typeof gateRoster>;
 const likeness = z.object({ student: gateStudent, confidence: z.number() });
 export type Likeness = z.infer<typeof likeness>;
 
+const runnerUp = z.object({ studentId: id, confidence: z.number() });
+export type RunnerUp = z.infer<typeof runnerUp>;
+
 export const scanAnswer = z.discriminatedUnion('matched', [
   likeness.extend({
     matched: z.literal(true),
     result: eventResult,
-    /** The next likeliest, for when the guard says that the match is wrong. */
-    others: z.array(likeness),
+    /** The next likeliest, to look up in the roster if the guard says that the match is wrong. */
+    others: z.array(runnerUp),
   }),
   z.object({ matched: z.literal(false), doubt: z.enum(DOUBTS), shortlist: z.array(likeness) }),
 ]);

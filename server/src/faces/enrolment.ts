@@ -39,7 +39,7 @@ export async function enrolStudent(
     ctx,
     caller.staff,
     { modelId, vector },
-    studentId,
+    { exceptStudentId: studentId },
   );
   const alike = ranking.filter(({ student, score }) => student && score >= threshold);
   const closest = alike[0]?.student;

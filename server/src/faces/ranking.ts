@@ -22,6 +22,12 @@ export interface RankedStudent extends Candidate {
   onRoll: boolean;
 }
 
+interface RankOptions {
+  exceptStudentId?: string;
+  /** How many of the likeliest are looked up. The rest have only their scores. */
+  named?: number;
+}
+
 const candidatesById = compiledOnce((db, ids: string[]) =>
   gateStudents(db)
     .innerJoin('schools', 'schools.id', 'students.schoolId')
@@ -56,12 +62,12 @@ export async function rankStudents(
   ctx: Context,
   { schoolId, timeZone }: Employment,
   face: Parameters<typeof nearestIn>[1],
-  exceptStudentId?: string,
+  { exceptStudentId, named = SHORTLIST_SIZE }: RankOptions = {},
 ): Promise<{ threshold: number; ranking: RankedStudent[] }> {
   async function attempt(version?: number) {
     const index = await studentIndex(ctx, schoolId, version);
     const candidates = nearestIn(index, face, SHORTLIST_SIZE, exceptStudentId);
-    const ids = candidates.map(({ ownerId }) => ownerId);
+    const ids = candidates.slice(0, named).map(({ ownerId }) => ownerId);
     return { index, candidates, rows: await readCandidates(ctx, { schoolId, ids }) };
   }
   const first = await attempt();
@@ -71,13 +77,13 @@ export async function rankStudents(
   const today = dayOf(ctx.clock.now(), timeZone);
   const ranking = candidates.map(({ ownerId, score }) => {
     const row = rows.find(({ id }) => id === ownerId);
-    const named = row?.faceStatus === 'enrolled' && !hasLeft(row, today);
+    const isNamed = row?.faceStatus === 'enrolled' && !hasLeft(row, today);
     return {
       ownerId,
       score,
       twin: Boolean(row?.twinSource),
-      student: named ? toGateStudent(row) : null,
-      onRoll: named && isOnRoll(row, today),
+      student: isNamed ? toGateStudent(row) : null,
+      onRoll: isNamed && isOnRoll(row, today),
     };
   });
   return { threshold: rows[0]?.matchThreshold ?? DEFAULT_MATCH_THRESHOLD, ranking };

@@ -49,6 +49,15 @@ async function enrolAnother(name: string, vector: number[], lookalikeId?: string
 }
 
 describe('a scan', () => {
+  it('gives the next likeliest in order, for an undo', async () => {
+    const far = await enrolAnother('Om Das', faceAlike(face, 0.4, 2));
+    const near = await enrolAnother('Ira Bose', faceAlike(face, 0.6, 3));
+    expect((await scan(face)).others).toEqual([
+      { studentId: near, confidence: 0.6 },
+      { studentId: far, confidence: 0.4 },
+    ]);
+  });
+
   it('matches, logs and tells the parent in one call, and once however often it is retried', async () => {
     const retry = () => scan(faceAlike(face, 0.9), { clientId: 'scan-1' });
     const [first, ...again] = await Promise.all([retry(), retry(), retry()]);

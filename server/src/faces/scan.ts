@@ -1,5 +1,6 @@
 import type { GateScan } from '@school-safety/core/attendance';
 import type { BodyOf } from '@school-safety/core/common';
+import type { FaceSample } from '@school-safety/core/face';
 import {
   decideMatch,
   toConfidence,
@@ -38,38 +39,47 @@ const recordMatch = batched(
   { shared: 14, alone: 14 },
 );
 
+async function shortlistFor(ctx: Context, { staff }: StaffCaller, face: FaceSample) {
+  const { ranking } = await rankStudents(ctx, staff, face);
+  return ranking.flatMap(({ student, onRoll, score }) =>
+    student && onRoll ? [{ student, confidence: toConfidence(score) }] : [],
+  );
+}
+
 export async function scanFace(
   ctx: Context,
   caller: StaffCaller,
   { vector, modelId, clientId, gateId, type }: BodyOf<typeof gateApi.scan>,
 ): Promise<ScanAnswer> {
-  const { threshold, ranking } = await rankStudents(ctx, caller.staff, { vector, modelId });
+  const face = { vector, modelId };
+  const { threshold, ranking } = await rankStudents(ctx, caller.staff, face, { named: 1 });
   // Those off the roll stay in the ranking, so that their face never falls to the next likeliest.
   const { match, doubt } = decideMatch(ranking, threshold);
-  const shortlist = ranking.flatMap(({ student, onRoll, score }) =>
-    student && onRoll ? [{ student, confidence: toConfidence(score) }] : [],
-  );
-  const [best, ...others] = shortlist;
-  if (!match?.onRoll || !best) {
+  if (!match?.onRoll || !match.student) {
     await touchGate(ctx, caller.staff.schoolId, gateId);
     const reason = ranking[0]?.onRoll && doubt ? doubt : 'below_threshold';
-    return { matched: false, doubt: reason, shortlist };
+    return { matched: false, doubt: reason, shortlist: await shortlistFor(ctx, caller, face) };
   }
 
+  const { student } = match;
+  const confidence = toConfidence(match.score);
   const result = await recordMatch(ctx, {
     caller,
     scan: {
       clientId,
       gateId,
       type,
-      studentId: best.student.id,
+      studentId: student.id,
       source: 'face',
-      confidence: best.confidence,
+      confidence,
       canAsk: true,
     },
   });
   if (result.outcome === 'rejected' && result.reason === 'unknown_gate') {
     throw notFound();
   }
-  return { matched: true, student: best.student, confidence: best.confidence, result, others };
+  const others = ranking
+    .slice(1)
+    .map(({ ownerId, score }) => ({ studentId: ownerId, confidence: toConfidence(score) }));
+  return { matched: true, student, confidence, result, others };
 }

@@ -32,7 +32,7 @@ export function OpenScanner({ gate, roster }: OpenScannerProps) {
   const { t } = useTranslation(['gate', 'common']);
   const { direction, switchTo } = useGateDirection(roster.calendar);
   const link = useGateLink(gate.id);
-  const scanner = useScanner({ gateId: gate.id, type: direction });
+  const scanner = useScanner({ gateId: gate.id, type: direction }, roster.students);
   const { shown, held, pick } = scanner;
   const [showsRecent, setShowsRecent] = useState(false);
   const [undoing, setUndoing] = useState<Passing>();

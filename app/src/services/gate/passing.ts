@@ -1,5 +1,5 @@
 import type { Direction, EventResult, ExitVerdict, GateScan } from '@school-safety/core/attendance';
-import type { GateStudent, Likeness } from '@school-safety/core/matching';
+import type { GateStudent, RunnerUp } from '@school-safety/core/matching';
 
 /** One child at this phone's gate: what was sent, and what came of it. */
 export interface Passing {
@@ -7,7 +7,7 @@ export interface Passing {
   scan: GateScan & { type: Direction };
   result: EventResult | { outcome: 'queued'; verdict: ExitVerdict };
   /** The next likeliest, when a face was matched. */
-  others?: Likeness[];
+  others?: RunnerUp[];
   /** When the result came, by the phone's own clock. */
   notedAt: number;
   /** The guard has read the stop or the refusal. */
