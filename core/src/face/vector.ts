@@ -9,7 +9,7 @@ export const faceVector = z
   .refine(vector => Math.hypot(...vector) > 0.5, 'invalid');
 export type FaceVector = z.infer<typeof faceVector>;
 
-/** Six decimals move no score, and let a scan cross a poor network in under half the bytes. */
+/** Six decimals move a score by millionths at most, and halve a scan's bytes on a poor network. */
 export const forSending = (vector: FaceVector): FaceVector =>
   vector.map(value => Math.round(value * 1e6) / 1e6);
 

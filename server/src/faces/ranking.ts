@@ -17,7 +17,7 @@ import { facesVersion, studentIndex } from './student-index';
 
 export interface RankedStudent extends Candidate {
   twin: boolean;
-  /** Null once the student has left or consent is withdrawn: such a face is never named. */
+  /** Null if not looked up. Whoever has left, or has no consent, is never named. */
   student: GateStudent | null;
   onRoll: boolean;
 }
